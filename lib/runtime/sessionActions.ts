@@ -1,0 +1,85 @@
+import type { Connection } from '../connection/connection';
+import { isSameAddress, type Address } from '../domain/address';
+import { getLockoutRemainingMs } from '../domain/pinLockout';
+import { createAddressTarget, type Profile, type ServerTarget } from '../domain/profiles';
+import { IDLE_SESSION, selectProfileId } from '../stores/sessionStore';
+import { APP_VERSION } from './appInfo';
+import type { BroadcastReceiver } from './broadcastReceiver';
+import type { ProfileActions } from './profileActions';
+import type { RuntimeCore } from './runtimeCore';
+
+export function createSessionActions(
+  { stores }: RuntimeCore,
+  connection: Connection,
+  profiles: ProfileActions,
+  receiver: BroadcastReceiver,
+) {
+  const { session } = stores;
+
+  function isActiveProfile(profileId: string): boolean {
+    return selectProfileId(session.getState()) === profileId;
+  }
+
+  /** Also cancels a pairing or an attempt in progress. */
+  function disconnect() {
+    connection.disconnect();
+    session.setState(IDLE_SESSION);
+    receiver.reset();
+  }
+
+  /** Connects with the stored token, or opens the PIN screen when there is none. */
+  async function selectServer(target: ServerTarget) {
+    connection.disconnect();
+    session.setState({ ...IDLE_SESSION, status: 'authenticating', target });
+    const token = target.profileId ? await profiles.readToken(target.profileId) : null;
+    // The user may have cancelled or selected another server while the token was being read.
+    if (session.getState().target !== target) return;
+
+    if (token) connection.connect(target, { token, deviceId: stores.device.getState().deviceId });
+    else session.setState({ stage: 'pin', status: 'idle' });
+  }
+
+  /** Reconnects the open Remote at another address. The profile follows once that succeeds. */
+  function moveToAddress({ host, port }: Address) {
+    const { target } = session.getState();
+    if (!target) return;
+    session.setState({ target: { ...target, host, port } });
+    connection.reconnect({ host, port });
+  }
+
+  return {
+    disconnect,
+    selectServer,
+    moveToAddress,
+    retryNow: () => connection.reconnect(),
+    setLocked: (isLocked: boolean) => session.setState({ isLocked }),
+
+    selectAddress(address: Address) {
+      const { servers } = stores.discovery.getState();
+      return selectServer(
+        createAddressTarget(address, stores.profiles.getState().profiles, servers),
+      );
+    },
+
+    submitPin(pin: string) {
+      const { target, status } = session.getState();
+      const { deviceId, pinLockout } = stores.device.getState();
+      const isLockedOut = getLockoutRemainingMs(pinLockout, Date.now()) > 0;
+      if (!target || status === 'authenticating' || isLockedOut) return;
+      session.setState({ status: 'authenticating', failure: null });
+      connection.connect(target, { pin, deviceId, appVersion: APP_VERSION });
+    },
+
+    editProfile(profile: Profile, name: string, address: Address) {
+      profiles.updateProfile(profile.id, { name, ...address });
+      if (!isActiveProfile(profile.id)) return;
+      if (session.getState().stage !== 'remote') disconnect();
+      else if (!isSameAddress(profile, address)) moveToAddress(address);
+    },
+
+    deleteProfile(profileId: string) {
+      if (isActiveProfile(profileId)) disconnect();
+      profiles.deleteProfile(profileId);
+    },
+  };
+}
