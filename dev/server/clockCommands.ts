@@ -8,8 +8,7 @@ function refuseDuringTimer({ state }: Board) {
 
 function hasReachedEnd({ state: { clock, timer } }: Board): boolean {
   const step = timer?.sequence.steps[timer.stepIndex];
-  if (step?.direction === 'up') return clock.elapsedMs >= step.durationSec * 1000;
-  return isClockAtEnd({ valueMs: clock.elapsedMs, direction: clock.direction });
+  return isClockAtEnd({ valueMs: clock.elapsedMs, direction: clock.direction }, step);
 }
 
 /** Loads the step at `stepIndex`; past the last step, stops the clock at that step's end value. */

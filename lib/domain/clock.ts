@@ -1,5 +1,5 @@
 import { CLOCK_MS_RANGE, CLOCK_SECONDS_RANGE } from '../protocol/limits';
-import type { Clock, Direction } from '../protocol/models';
+import type { Clock, Direction, TimerStep } from '../protocol/models';
 import { clampToRange } from './numbers';
 
 /** Below 1, so the projection trails the server and a later sample never moves it backwards. */
@@ -8,6 +8,11 @@ const PROJECTION_RATE = 0.999;
 const MIN_TICK_ADVANCE_MS = 500;
 /** A new anchor further than this from the projection is a correction, not network jitter. */
 const CORRECTION_THRESHOLD_MS = 500;
+
+export const DIRECTION_OPTIONS: { value: Direction; label: string }[] = [
+  { value: 'up', label: 'Count up' },
+  { value: 'down', label: 'Count down' },
+];
 
 export type ClockSample = Pick<Clock, 'running' | 'direction' | 'valueMs'>;
 
@@ -44,9 +49,13 @@ export function toDisplaySeconds(valueMs: number, direction: Direction): number 
   return clampToRange(seconds, CLOCK_SECONDS_RANGE);
 }
 
-/** True when a clock with this value and direction cannot advance. */
-export function isClockAtEnd({ valueMs, direction }: Omit<ClockSample, 'running'>): boolean {
-  return direction === 'up' ? valueMs >= CLOCK_MS_RANGE.max : valueMs <= CLOCK_MS_RANGE.min;
+/** True when the clock cannot advance. A count-up that shows `timerStep` ends with that step. */
+export function isClockAtEnd(
+  { valueMs, direction }: Omit<ClockSample, 'running'>,
+  timerStep?: TimerStep,
+): boolean {
+  const endMs = timerStep ? timerStep.durationSec * 1000 : CLOCK_MS_RANGE.max;
+  return direction === 'up' ? valueMs >= endMs : valueMs <= CLOCK_MS_RANGE.min;
 }
 
 /** Returns the delay until the displayed second changes, or null when it will not change. */

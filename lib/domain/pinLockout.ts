@@ -18,10 +18,11 @@ export function recordFailedAttempt(lockout: PinLockout, now: number): PinLockou
     : { failedAttemptCount, lockedAt: null };
 }
 
-/** A `lockedAt` far in the future means the phone's clock was set back; that lockout has ended. */
-export function getLockoutRemainingMs({ lockedAt }: PinLockout, now: number): number {
-  if (lockedAt === null || Math.abs(now - lockedAt) >= LOCKOUT_MS) return 0;
-  return LOCKOUT_MS - Math.max(0, now - lockedAt);
+/** Returns the wall-clock time at which the lockout ends, or null when there is none. */
+export function getLockoutEnd({ lockedAt }: PinLockout, now: number): number | null {
+  // A `lockedAt` in the future means that the phone's clock was set back.
+  if (lockedAt === null || now < lockedAt || now >= lockedAt + LOCKOUT_MS) return null;
+  return lockedAt + LOCKOUT_MS;
 }
 
 export function getRemainingAttemptCount(lockout: PinLockout): number {

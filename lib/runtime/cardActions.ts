@@ -43,12 +43,10 @@ export function createCardActions(core: RuntimeCore, runner: CommandRunner) {
 
     /** Asks first. Resolves to true when the card was deleted. */
     async deleteCard(card: ShortcutCard): Promise<boolean> {
-      const isConfirmed = await prompts.requestConfirmation({
-        title: `Delete “${card.title}”?`,
-        message: 'The shortcut is removed from this phone.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
+      const isConfirmed = await prompts.confirmDeletion(
+        card.title,
+        'The shortcut is removed from this phone.',
+      );
       if (!isConfirmed) return false;
       runner.cancelRun(card.id);
       return setCards(removeById(getCards(), card.id));

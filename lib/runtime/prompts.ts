@@ -45,14 +45,24 @@ export function createPrompts({ stores }: { stores: Stores }) {
     });
   }
 
+  async function requestConfirmation(confirmation: Confirmation, signal?: AbortSignal) {
+    const answer = await enqueuePrompt<true>(
+      (resolve) => ({ kind: 'confirm', confirmation, resolve }),
+      signal,
+    );
+    return answer === true;
+  }
+
   return {
-    async requestConfirmation(confirmation: Confirmation, signal?: AbortSignal): Promise<boolean> {
-      const answer = await enqueuePrompt<true>(
-        (resolve) => ({ kind: 'confirm', confirmation, resolve }),
-        signal,
-      );
-      return answer === true;
-    },
+    requestConfirmation,
+
+    confirmDeletion: (name: string, message: string) =>
+      requestConfirmation({
+        title: `Delete “${name}”?`,
+        message,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      }),
 
     requestPlayers: (request: PlayerRequest, signal: AbortSignal) =>
       enqueuePrompt<AnimationSelection | 'skip'>(

@@ -8,8 +8,6 @@ import type { MatchActions } from './matchActions';
 import type { RuntimeCore } from './runtimeCore';
 import type { SnapshotRecorder } from './snapshotRecorder';
 
-export const RESTORE_RUN_ID = 'match.restore';
-
 export function createRestoreActions(
   { stores }: RuntimeCore,
   runner: CommandRunner,
@@ -85,7 +83,7 @@ export function createRestoreActions(
     async restoreMatch() {
       const offer = recorder.getRestoreOffer();
       if (!offer) return;
-      if (await runner.runSteps(RESTORE_RUN_ID, 'Restore', createRestoreSteps(offer)))
+      if (await runner.runSteps('match.restore', 'Restore', createRestoreSteps(offer)))
         dismissOffer();
     },
   };

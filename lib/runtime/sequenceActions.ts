@@ -44,12 +44,10 @@ export function createSequenceActions({ stores, prompts }: RuntimeCore) {
 
     /** Asks first. */
     async deleteSequence({ id, name }: TimerSequence) {
-      const isConfirmed = await prompts.requestConfirmation({
-        title: `Delete “${name}”?`,
-        message: 'The timer is removed from this phone, and shortcuts can no longer run it.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
+      const isConfirmed = await prompts.confirmDeletion(
+        name,
+        'The timer is removed from this phone, and shortcuts can no longer run it.',
+      );
       if (!isConfirmed) return;
       stores.sequences.setState(({ sequences }) => ({ sequences: removeById(sequences, id) }));
     },

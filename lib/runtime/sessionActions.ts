@@ -1,6 +1,6 @@
 import type { Connection } from '../connection/connection';
 import { isSameAddress, type Address } from '../domain/address';
-import { getLockoutRemainingMs } from '../domain/pinLockout';
+import { getLockoutEnd } from '../domain/pinLockout';
 import { createAddressTarget, type Profile, type ServerTarget } from '../domain/profiles';
 import { IDLE_SESSION, selectProfileId } from '../stores/sessionStore';
 import { APP_VERSION } from './appInfo';
@@ -9,7 +9,7 @@ import type { ProfileActions } from './profileActions';
 import type { RuntimeCore } from './runtimeCore';
 
 export function createSessionActions(
-  { stores }: RuntimeCore,
+  { stores, prompts }: RuntimeCore,
   connection: Connection,
   profiles: ProfileActions,
   receiver: BroadcastReceiver,
@@ -64,7 +64,7 @@ export function createSessionActions(
     submitPin(pin: string) {
       const { target, status } = session.getState();
       const { deviceId, pinLockout } = stores.device.getState();
-      const isLockedOut = getLockoutRemainingMs(pinLockout, Date.now()) > 0;
+      const isLockedOut = getLockoutEnd(pinLockout, Date.now()) !== null;
       if (!target || status === 'authenticating' || isLockedOut) return;
       session.setState({ status: 'authenticating', failure: null });
       connection.connect(target, { pin, deviceId, appVersion: APP_VERSION });
@@ -77,9 +77,16 @@ export function createSessionActions(
       else if (!isSameAddress(profile, address)) moveToAddress(address);
     },
 
-    deleteProfile(profileId: string) {
-      if (isActiveProfile(profileId)) disconnect();
-      profiles.deleteProfile(profileId);
+    /** Asks first. Resolves to true when the profile was deleted. */
+    async deleteProfile({ id, name }: Profile): Promise<boolean> {
+      const isConfirmed = await prompts.confirmDeletion(
+        name,
+        'Its shortcuts are deleted too, and you will need the PIN to connect again.',
+      );
+      if (!isConfirmed) return false;
+      if (isActiveProfile(id)) disconnect();
+      profiles.deleteProfile(id);
+      return true;
     },
   };
 }

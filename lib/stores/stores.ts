@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
+import type { Address } from '../domain/address';
 import type { DiscoveredServer } from '../domain/profiles';
 import type { DiscoveryError } from '../services/services';
 import type { CardContent } from '../shortcuts/cards';
@@ -26,6 +27,7 @@ export interface RunProgress {
 
 /** View state that outlives its screen, so that it survives a rotation or a new PIN entry. */
 interface ViewState {
+  typedAddress: Address | null;
   mediaPlaylistId: string | null;
   musicPlaylistId: string | null;
   sequenceId: string | null;
@@ -63,6 +65,7 @@ export function createStores() {
     })),
     runs: createStore<{ runs: RunProgress[] }>(() => ({ runs: [] })),
     view: createStore<ViewState>(() => ({
+      typedAddress: null,
       mediaPlaylistId: null,
       musicPlaylistId: null,
       sequenceId: null,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DIRECTION_OPTIONS } from '../../domain/clock';
 import { formatTime } from '../../domain/time';
 import { commandParamsSchemas, createClockSetCommand } from '../../protocol/commands';
 import {
@@ -7,10 +8,8 @@ import {
   PERIOD_RANGE,
   STOPPAGE_MINUTES_RANGE,
 } from '../../protocol/limits';
-import { directionSchema } from '../../protocol/models';
 import { createSendPlan, defineAction } from '../actionDefinition';
 import {
-  createOptions,
   createSwitchPlan,
   defineFixedAction,
   describeSwitch,
@@ -18,11 +17,6 @@ import {
   noParamsSchema,
   switchModeSchema,
 } from '../actionParams';
-
-const DIRECTION_OPTIONS = createOptions(directionSchema.options, {
-  up: 'Count up',
-  down: 'Count down',
-});
 
 export const CLOCK_ACTIONS = {
   'clock.start': defineFixedAction('Start clock', 'Start', { type: 'clock.start', params: {} }),
