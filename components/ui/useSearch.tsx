@@ -7,6 +7,9 @@ import { TextField } from './TextField';
 
 const MAX_ROW_COUNT_WITHOUT_SEARCH = 20;
 
+export const getName = ({ name }: { name: string }) => name;
+export const getTitle = ({ title }: { title: string }) => title;
+
 /**
  * Filters `items` by a query that ignores case and accents. Each match has its index in `items`.
  * `getText` must keep its identity between renders.

@@ -17,6 +17,10 @@ export interface AnimationSelection {
   playerIn: PlayerReference | null;
 }
 
+export function formatPlayer({ number, name }: PlayerReference): string {
+  return `${number} ${name}`;
+}
+
 export function sortPlayers(players: Player[]): Player[] {
   return [...players].sort((first, second) => first.number - second.number);
 }

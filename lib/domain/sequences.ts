@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { STEP_COUNT_RANGE } from '../protocol/limits';
-import { timerStepSchema, type TimerSequence } from '../protocol/models';
-import { formatCount } from './text';
+import { timerStepSchema, type TimerSequence, type TimerStep } from '../protocol/models';
+import { formatCount, parseName } from './text';
 import { formatTime } from './time';
 import { createNameSchema, localIdSchema } from './storedFields';
 
 export const MAX_SEQUENCE_COUNT = 100;
-export const MAX_TIMER_NAME_LENGTH = 40;
+const MAX_TIMER_NAME_LENGTH = 40;
 
 const nameSchema = createNameSchema(MAX_TIMER_NAME_LENGTH);
 
@@ -47,4 +47,13 @@ export const INITIAL_SEQUENCES: TimerSequence[] = [
 export function describeSequence({ steps }: TimerSequence): string {
   const totalSeconds = steps.reduce((total, step) => total + step.durationSec, 0);
   return `${formatCount(steps.length, 'step')} · ${formatTime(totalSeconds)}`;
+}
+
+export function describeStep({ durationSec, direction }: TimerStep): string {
+  return `${formatTime(durationSec)} · counts ${direction}`;
+}
+
+/** Parses a sequence's name or a step's label. */
+export function parseTimerName(text: string) {
+  return parseName(text, MAX_TIMER_NAME_LENGTH);
 }

@@ -45,7 +45,7 @@ export function formatTimeOfDay(date: Date): string {
 /** Describes `date` relative to `now`, in local calendar days. */
 export function formatDay(date: Date, now: Date): string {
   const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
-  if (date.toDateString() === now.toDateString()) return `today, ${formatTimeOfDay(date)}`;
+  if (date.toDateString() === now.toDateString()) return 'today';
   if (date.toDateString() === yesterday.toDateString()) return 'yesterday';
   const day = `${date.getDate()} ${MONTH_NAMES[date.getMonth()]}`;
   return now.getTime() - date.getTime() < 300 * DAY_MS ? day : `${day} ${date.getFullYear()}`;

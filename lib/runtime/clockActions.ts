@@ -106,6 +106,8 @@ export function createClockActions(
   }
 
   return {
+    startClock: () => sender.submitCommand({ type: 'clock.start', params: {} }),
+
     stopClock(): Promise<boolean> {
       const command: Command = { type: 'clock.stop', params: {} };
       const sendStop = () => sender.submitCommand(command);

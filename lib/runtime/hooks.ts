@@ -1,3 +1,4 @@
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import type { Profile } from '../domain/profiles';
 import type { Side } from '../protocol/models';
@@ -20,15 +21,36 @@ export function useStoreValue<Name extends keyof Stores, Value>(
   return useStore<StoreApi<StoreStates[Name]>, Value>(stores[storeName], selector);
 }
 
+export function useIsConnected(): boolean {
+  return useStoreValue('session', ({ status }) => status === 'connected');
+}
+
 /** False while the app is reconnecting or the controls are locked. */
 export function useCanSend(): boolean {
   return useStoreValue('session', selectCanSend);
 }
 
-/** The optimistic score while a change is pending, and otherwise the server's. */
+/** Selects from the optimistic score while a change is pending, and otherwise from the server's. */
+export function useShownScoreValue<Value>(
+  side: Side,
+  selector: (score: number | undefined) => Value,
+): Value {
+  const { optimistic, scoreboard } = useRuntime().stores;
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribes = [optimistic.subscribe(onChange), scoreboard.subscribe(onChange)];
+      return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    },
+    [optimistic, scoreboard],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    const { scores } = scoreboard.getState();
+    return selector(scores && (optimistic.getState()[side] ?? scores[side]));
+  });
+}
+
 export function useShownScore(side: Side): number | undefined {
-  const optimisticScore = useStoreValue('optimistic', (state) => state[side]);
-  return useStoreValue('scoreboard', ({ scores }) => scores && (optimisticScore ?? scores[side]));
+  return useShownScoreValue(side, (score) => score);
 }
 
 export function useActiveProfile(): Profile | undefined {

@@ -96,6 +96,8 @@ export function createMatchActions(
         createCommandStep('Start clock', { type: 'clock.start', params: {} }),
       ]),
 
+    stopTimer: () => sender.submitCommand({ type: 'timer.stop', params: {} }),
+
     async runTimer(sequence: TimerSequence) {
       const { clock, timer } = stores.scoreboard.getState();
       if (clock?.running && !timer) {

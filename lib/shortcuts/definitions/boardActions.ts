@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { ANIMATION_NAMES, sortPlayers, type PlayerReference } from '../../domain/animations';
+import {
+  ANIMATION_NAMES,
+  formatPlayer,
+  sortPlayers,
+  type PlayerReference,
+} from '../../domain/animations';
 import {
   animationKindSchema,
   playerSchema,
@@ -30,7 +35,7 @@ const playerParamSchema = playerSchema.omit({ id: true }).nullable();
 const KIND_OPTIONS = createOptions(animationKindSchema.options, ANIMATION_NAMES);
 
 function describePlayer(player: PlayerReference | null): string {
-  return player ? `${player.number} ${player.name}` : 'Ask when tapped';
+  return player ? formatPlayer(player) : 'Ask when tapped';
 }
 
 function getPlayerFields(kind: AnimationKind | undefined, roster: Player[]) {
