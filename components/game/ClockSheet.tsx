@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/dimensions';
+import { DIRECTION_OPTIONS } from '../../lib/domain/clock';
+import { PERIOD_RANGE } from '../../lib/protocol/limits';
+import { useRuntime } from '../../lib/runtime/AppProvider';
+import type { ClockCorrection } from '../../lib/runtime/clockActions';
+import { useStoreValue } from '../../lib/runtime/hooks';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { SectionErrorMessage } from '../ui/SectionErrorMessage';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Sheet } from '../ui/Sheet';
+import { useSheet } from '../ui/SheetStack';
+import { Stepper } from '../ui/Stepper';
+import { TimeWheel } from '../ui/TimeWheel';
+import { useSheetSubmit } from '../ui/useSheetSubmit';
+
+const ADJUSTMENTS_SECONDS = [-10, -1, 1, 10];
+
+/** Each control follows the board until it is changed, and only the changed ones are sent. */
+export function ClockSheet() {
+  const runtime = useRuntime();
+  const { close } = useSheet();
+  const { submitSheet, isSubmitting } = useSheetSubmit();
+  const clock = useStoreValue('scoreboard', (scoreboard) => scoreboard.clock);
+  const [draft, setDraft] = useState<ClockCorrection>({});
+  const seconds = useStoreValue(
+    'clock',
+    ({ displaySeconds }) => draft.seconds ?? displaySeconds ?? 0,
+  );
+  const updateDraft = (changes: ClockCorrection) =>
+    setDraft((current) => ({ ...current, ...changes }));
+
+  if (!clock) {
+    return (
+      <Sheet title="Edit clock">
+        <SectionErrorMessage section="clock" />
+      </Sheet>
+    );
+  }
+
+  const correction: ClockCorrection = {
+    seconds: draft.seconds,
+    period: draft.period === clock.period ? undefined : draft.period,
+    direction: draft.direction === clock.direction ? undefined : draft.direction,
+  };
+  const hasChanges = Object.values(correction).some((value) => value !== undefined);
+
+  function adjustClock(deltaSeconds: number) {
+    updateDraft({ seconds: undefined });
+    void runtime.clock.adjustClock(deltaSeconds);
+  }
+
+  return (
+    <Sheet
+      title="Edit clock"
+      footer={
+        hasChanges ? (
+          <Button
+            title="Set clock"
+            disabled={isSubmitting}
+            sendsCommand
+            onPress={() => submitSheet(() => runtime.clock.correctClock(correction))}
+          />
+        ) : (
+          <Button title="Done" variant="outlined" onPress={close} />
+        )
+      }
+    >
+      <TimeWheel totalSeconds={seconds} onChange={(value) => updateDraft({ seconds: value })} />
+      <Row>
+        {ADJUSTMENTS_SECONDS.map((deltaSeconds) => (
+          <Button
+            key={deltaSeconds}
+            title={`${deltaSeconds > 0 ? '+' : '−'}${Math.abs(deltaSeconds)} s`}
+            variant="outlined"
+            isSmall
+            hasLimitedScale
+            sendsCommand
+            onPress={() => adjustClock(deltaSeconds)}
+            style={styles.adjustment}
+          />
+        ))}
+      </Row>
+      <Stepper
+        label="Period"
+        value={draft.period ?? clock.period}
+        range={PERIOD_RANGE}
+        onChange={(period) => updateDraft({ period })}
+      />
+      <SegmentedControl
+        label="Direction"
+        options={DIRECTION_OPTIONS}
+        value={draft.direction ?? clock.direction}
+        onChange={(direction) => updateDraft({ direction })}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ adjustment: { flex: 1, paddingHorizontal: SPACE.xs } });
