@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+import { useRuntime } from '../../lib/runtime/AppProvider';
+import {
+  ACTION_GROUPS,
+  actionSchema,
+  createActionDraft,
+  getActionFields,
+  getActionTitle,
+  type Action,
+  type ActionType,
+} from '../../lib/shortcuts/actions';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { useOpenSheet, useSheet } from '../ui/SheetStack';
+import { VirtualList } from '../ui/VirtualList';
+import { ActionSheet } from './ActionSheet';
+
+export function ActionMenuSheet({ onAdd }: { onAdd: (action: Action) => void }) {
+  const { stores } = useRuntime();
+  const openSheet = useOpenSheet();
+  const { close } = useSheet();
+
+  function selectType(type: ActionType) {
+    const draft = createActionDraft(type);
+    const context = { scoreboard: stores.scoreboard.getState(), ...stores.sequences.getState() };
+    close();
+    if (getActionFields(draft, context).length === 0) onAdd(actionSchema.parse(draft));
+    else openSheet(<ActionSheet initialDraft={draft} onSave={onAdd} />);
+  }
+
+  return (
+    <Sheet title="Add action" layout="list">
+      <VirtualList
+        data={ACTION_GROUPS}
+        keyExtractor={({ title }) => title}
+        gap={20}
+        renderItem={({ item: { title, icon, types } }) => (
+          <Section title={title}>
+            <Row wraps>
+              {types.map((type) => (
+                <Button
+                  key={type}
+                  title={getActionTitle(type)}
+                  icon={icon}
+                  iconTone="accent"
+                  variant="outlined"
+                  isSmall
+                  onPress={() => selectType(type)}
+                  style={styles.button}
+                />
+              ))}
+            </Row>
+          </Section>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%', justifyContent: 'flex-start' },
+});
