@@ -1,0 +1,1 @@
+export { ShootoutScreen as default } from '../../../components/shootout/ShootoutScreen';

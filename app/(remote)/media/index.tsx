@@ -1,0 +1,5 @@
+import { MediaScreen } from '../../../components/media/MediaScreen';
+
+export default function MediaRoute() {
+  return <MediaScreen pane="list" />;
+}
