@@ -1,5 +1,6 @@
 import { SCENES } from './scenes';
 import { test } from './support/fixtures';
+import { doubleTextSize } from './support/pageAudits';
 import { resizeWindow, WINDOW_SIZES } from './support/windowSizes';
 
 for (const [name, openScene] of Object.entries(SCENES)) {
@@ -14,5 +15,11 @@ for (const [name, openScene] of Object.entries(SCENES)) {
         });
       }
     }
+
+    await page.emulateMedia({ colorScheme: 'light' });
+    await resizeWindow(page, WINDOW_SIZES[1]);
+    await page.evaluate(doubleTextSize);
+    await device.waitPastDoubleTap();
+    await page.screenshot({ path: `dist/screenshots/large-text/${name}-light.png` });
   });
 }

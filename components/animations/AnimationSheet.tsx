@@ -43,20 +43,18 @@ export function AnimationSheet({ kind, initialSide }: { kind: AnimationKind; ini
       title={ANIMATION_NAMES[kind]}
       titleIcon={<AnimationIcon kind={kind} size={22} />}
       layout={needsPlayer ? 'tall' : 'fit'}
-      footer={
-        <>
-          <Button title="Trigger" onPress={() => triggerAnimation()} {...buttonProps} />
-          {kind === 'substitution' && (
-            <Button
-              title="Trigger and add another"
-              variant="outlined"
-              isSmall
-              hasLimitedScale
-              onPress={() => triggerAnimation(() => setSelection(NO_SELECTION))}
-              {...buttonProps}
-            />
-          )}
-        </>
+      footer={<Button title="Trigger" onPress={() => triggerAnimation()} {...buttonProps} />}
+      secondaryFooter={
+        kind === 'substitution' && (
+          <Button
+            title="Trigger and add another"
+            variant="outlined"
+            isSmall
+            hasLimitedScale
+            onPress={() => triggerAnimation(() => setSelection(NO_SELECTION))}
+            {...buttonProps}
+          />
+        )
       }
     >
       {teams ? (

@@ -7,8 +7,6 @@ import { Choice } from '../ui/Choice';
 import { Numerals } from '../ui/Numerals';
 import { useWindowLayout } from '../ui/useWindowLayout';
 
-const FOUR_COLUMN_MIN_WIDTH = 500;
-
 interface PlayerGridProps {
   roster: Player[];
   selectedPlayer: Player | undefined;
@@ -17,7 +15,9 @@ interface PlayerGridProps {
 }
 
 export function PlayerGrid({ roster, selectedPlayer, disabledPlayer, onSelect }: PlayerGridProps) {
-  const cellWidth = useWindowLayout().width >= FOUR_COLUMN_MIN_WIDTH ? '25%' : '33.33%';
+  const { isShort, isTablet } = useWindowLayout();
+  const portraitCellWidth = isTablet ? '25%' : '33.33%';
+  const cellWidth = isShort ? '16.66%' : portraitCellWidth;
   return (
     <View role="radiogroup" aria-label="Players" style={styles.grid}>
       {sortPlayers(roster).map((player, index) => {

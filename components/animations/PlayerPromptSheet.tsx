@@ -36,22 +36,22 @@ export function PlayerPromptSheet({ request, onAnswer }: PlayerPromptSheetProps)
       layout="tall"
       onDismiss={() => onAnswer(null)}
       footer={
-        <>
+        <Button
+          title="Trigger"
+          disabled={!command}
+          sendsCommand
+          onPress={() => onAnswer(selection)}
+        />
+      }
+      secondaryFooter={
+        <Row>
           <Button
-            title="Trigger"
-            disabled={!command}
-            sendsCommand
-            onPress={() => onAnswer(selection)}
+            title="Skip animation"
+            onPress={() => onAnswer('skip')}
+            {...SECONDARY_BUTTON_PROPS}
           />
-          <Row>
-            <Button
-              title="Skip animation"
-              onPress={() => onAnswer('skip')}
-              {...SECONDARY_BUTTON_PROPS}
-            />
-            <Button title="Cancel" onPress={() => onAnswer(null)} {...SECONDARY_BUTTON_PROPS} />
-          </Row>
-        </>
+          <Button title="Cancel" onPress={() => onAnswer(null)} {...SECONDARY_BUTTON_PROPS} />
+        </Row>
       }
     >
       <PlayerPicker kind={kind} side={side} selection={selection} onChange={setSelection} />

@@ -6,7 +6,7 @@ import { NO_WIFI_HINT } from './connectText';
 const UNREACHABLE_HINTS = [
   'Is the desktop program running?',
   'Is this phone on the same Wi-Fi?',
-  'Is the computer’s firewall blocking it?',
+  'Is the computer’s firewall on?',
   'Try turning off mobile data.',
 ];
 const DENIED_HINT = 'Local network access is off for Touchline. Allow it in the phone’s Settings.';

@@ -7,6 +7,7 @@ import { ListRow } from '../ui/ListRow';
 import { useOpenSheet } from '../ui/SheetStack';
 import { SwipeToDelete } from '../ui/SwipeToDelete';
 import { useNow } from '../ui/useNow';
+import { useWindowLayout } from '../ui/useWindowLayout';
 import { describeProfile } from './connectText';
 import { ProfileSheet } from './ProfileSheet';
 
@@ -21,13 +22,14 @@ interface ProfileRowProps {
 export function ProfileRow({ profile, accessory, statusLabel, onConnect }: ProfileRowProps) {
   const { session } = useRuntime();
   const openSheet = useOpenSheet();
+  const { isNarrow } = useWindowLayout();
   const now = useNow(MINUTE_MS);
   const editProfile = () => openSheet(<ProfileSheet profile={profile} />);
 
   return (
     <SwipeToDelete onDelete={() => session.deleteProfile(profile)}>
       <ListRow
-        icon="desktop"
+        icon={isNarrow ? undefined : 'desktop'}
         title={profile.name}
         subtitle={describeProfile(profile, now)}
         accessory={accessory}

@@ -20,7 +20,7 @@ export function Wordmark() {
       >
         TOUCHLINE
       </AppText>
-      <AppText tone="subdued" isCentered>
+      <AppText variant={isNarrow ? 'footnote' : 'body'} tone="subdued" isCentered>
         Run the scoreboard from where you stand.
       </AppText>
     </BoardPanel>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/dimensions';
 import { DIRECTION_OPTIONS } from '../../lib/domain/clock';
 import { PERIOD_RANGE } from '../../lib/protocol/limits';
@@ -7,6 +7,7 @@ import { useRuntime } from '../../lib/runtime/AppProvider';
 import type { ClockCorrection } from '../../lib/runtime/clockActions';
 import { useStoreValue } from '../../lib/runtime/hooks';
 import { Button } from '../ui/Button';
+import { layoutStyles } from '../ui/layoutStyles';
 import { Row } from '../ui/Row';
 import { SectionErrorMessage } from '../ui/SectionErrorMessage';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -15,6 +16,7 @@ import { useSheet } from '../ui/SheetStack';
 import { Stepper } from '../ui/Stepper';
 import { TimeWheel } from '../ui/TimeWheel';
 import { useSheetSubmit } from '../ui/useSheetSubmit';
+import { useWindowLayout } from '../ui/useWindowLayout';
 
 const ADJUSTMENTS_SECONDS = [-10, -1, 1, 10];
 
@@ -22,6 +24,7 @@ const ADJUSTMENTS_SECONDS = [-10, -1, 1, 10];
 export function ClockSheet() {
   const runtime = useRuntime();
   const { close } = useSheet();
+  const { isShort } = useWindowLayout();
   const { submitSheet, isSubmitting } = useSheetSubmit();
   const clock = useStoreValue('scoreboard', (scoreboard) => scoreboard.clock);
   const [draft, setDraft] = useState<ClockCorrection>({});
@@ -68,35 +71,45 @@ export function ClockSheet() {
         )
       }
     >
-      <TimeWheel totalSeconds={seconds} onChange={(value) => updateDraft({ seconds: value })} />
-      <Row>
-        {ADJUSTMENTS_SECONDS.map((deltaSeconds) => (
-          <Button
-            key={deltaSeconds}
-            title={`${deltaSeconds > 0 ? '+' : '−'}${Math.abs(deltaSeconds)} s`}
-            variant="outlined"
-            isSmall
-            hasLimitedScale
-            sendsCommand
-            onPress={() => adjustClock(deltaSeconds)}
-            style={styles.adjustment}
+      <View style={[styles.content, isShort && styles.columns]}>
+        <View style={isShort && layoutStyles.fill}>
+          <TimeWheel totalSeconds={seconds} onChange={(value) => updateDraft({ seconds: value })} />
+        </View>
+        <View style={[styles.content, isShort && layoutStyles.fill]}>
+          <Row>
+            {ADJUSTMENTS_SECONDS.map((deltaSeconds) => (
+              <Button
+                key={deltaSeconds}
+                title={`${deltaSeconds > 0 ? '+' : '−'}${Math.abs(deltaSeconds)} s`}
+                variant="outlined"
+                isSmall
+                hasLimitedScale
+                sendsCommand
+                onPress={() => adjustClock(deltaSeconds)}
+                style={styles.adjustment}
+              />
+            ))}
+          </Row>
+          <Stepper
+            label="Period"
+            value={draft.period ?? clock.period}
+            range={PERIOD_RANGE}
+            onChange={(period) => updateDraft({ period })}
           />
-        ))}
-      </Row>
-      <Stepper
-        label="Period"
-        value={draft.period ?? clock.period}
-        range={PERIOD_RANGE}
-        onChange={(period) => updateDraft({ period })}
-      />
-      <SegmentedControl
-        label="Direction"
-        options={DIRECTION_OPTIONS}
-        value={draft.direction ?? clock.direction}
-        onChange={(direction) => updateDraft({ direction })}
-      />
+          <SegmentedControl
+            label="Direction"
+            options={DIRECTION_OPTIONS}
+            value={draft.direction ?? clock.direction}
+            onChange={(direction) => updateDraft({ direction })}
+          />
+        </View>
+      </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ adjustment: { flex: 1, paddingHorizontal: SPACE.xs } });
+const styles = StyleSheet.create({
+  content: { gap: SPACE.md },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  adjustment: { flex: 1, paddingHorizontal: SPACE.xs },
+});

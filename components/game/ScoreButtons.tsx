@@ -10,16 +10,17 @@ import { Tappable } from '../ui/Tappable';
 import { createStyleHook, usePalette } from '../ui/theme';
 import { useWindowLayout } from '../ui/useWindowLayout';
 
+const HEIGHT_FRACTION = 0.08;
+
 export function ScoreButtons({ side, team }: { side: Side; team: Team }) {
   const styles = useStyles();
   const palette = usePalette();
   const { submitCommand, notifier } = useRuntime();
-  const { isCompact, isTablet } = useWindowLayout();
+  const windowHeight = useWindowLayout().height;
   const isAtMin = useShownScoreValue(side, (score) => score === SCORE_RANGE.min);
   const isAtMax = useShownScoreValue(side, (score) => score === SCORE_RANGE.max);
   const params = { teamId: team.id };
-  const phoneHeight = isCompact ? LARGE_TARGET_SIZE : 64;
-  const height = isTablet ? 84 : phoneHeight;
+  const height = Math.max(LARGE_TARGET_SIZE, Math.round(windowHeight * HEIGHT_FRACTION));
 
   async function increaseScore() {
     const isSent = await submitCommand({ type: 'score.inc', params });

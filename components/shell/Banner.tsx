@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
 import { usePalette } from '../ui/theme';
+import { useWindowLayout } from '../ui/useWindowLayout';
 
 interface BannerProps {
   icon: IconName;
@@ -20,11 +21,12 @@ interface BannerProps {
 
 export function Banner({ icon, tone, title, detail, actions, children }: BannerProps) {
   const borderColor = usePalette()[tone];
+  const { isNarrow } = useWindowLayout();
   return (
     <Surface style={[styles.banner, { borderColor }]}>
       <Row wraps style={styles.row}>
         <Row style={styles.message}>
-          <Icon name={icon} size={22} tone={tone} />
+          {!isNarrow && <Icon name={icon} size={22} tone={tone} />}
           <View style={styles.text}>
             <AppText variant="headline" numberOfLines={2} hasLimitedScale>
               {title}
@@ -44,6 +46,6 @@ export function Banner({ icon, tone, title, detail, actions, children }: BannerP
 const styles = StyleSheet.create({
   banner: { gap: SPACE.sm, padding: 10, boxShadow: FLOATING_SHADOW },
   row: { justifyContent: 'flex-end' },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   text: { flex: 1, gap: 2 },
 });

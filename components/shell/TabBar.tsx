@@ -36,7 +36,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { height, paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, !isShort && styles.filledBar, { height, paddingBottom: insets.bottom }]}
+    >
       {tabOrder.map((name) => {
         const { title, icon, selectedIcon } = TABS[name];
         const isSelected = name === selectedName;
@@ -71,12 +74,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  bar: {
-    flexDirection: 'row',
-    borderTopWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.tabBar,
-  },
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.border },
+  // In landscape the bar stops at the safe area, where a fill would show its edges.
+  filledBar: { backgroundColor: palette.tabBar },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   isShort: { flexDirection: 'row', gap: SPACE.md },
   badge: {

@@ -15,17 +15,18 @@ export interface ShootoutProps {
 }
 
 export function ActiveShootout({ teams, record }: ShootoutProps) {
-  const { isShort } = useWindowLayout();
+  const { width, height } = useWindowLayout();
+  const isLandscape = width > height;
   const status = evaluateShootout(record);
   return (
     <ScrollBody
       bottomPadding={SPACE.md}
-      contentStyle={[styles.content, isShort ? styles.columns : layoutStyles.readableColumn]}
+      contentStyle={[styles.content, isLandscape ? styles.columns : layoutStyles.readableColumn]}
     >
-      <View style={isShort && layoutStyles.fill}>
+      <View style={isLandscape && layoutStyles.fill}>
         <ShootoutBoard teams={teams} status={status} regularRounds={record.regularRounds} />
       </View>
-      <View style={[layoutStyles.list, isShort ? layoutStyles.fill : layoutStyles.grow]}>
+      <View style={[layoutStyles.list, isLandscape ? layoutStyles.fill : layoutStyles.grow]}>
         <KickPrompt teams={teams} record={record} />
         <KickControls teams={teams} record={record} />
       </View>

@@ -33,6 +33,11 @@ export function ShootoutBoard({ teams, status, regularRounds }: ShootoutBoardPro
   const { nameHeight, markSize, scoreSize } = isTablet ? SIZES.tablet : phoneSizes;
   const roundCount = Math.max(regularRounds, status.round);
 
+  function showLatestRound() {
+    // Scrolling sooner would hide the current round behind the pending ones.
+    if (status.round >= regularRounds) scrollView.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <BoardPanel style={isCompact && styles.compactPanel}>
       <Row style={styles.statusRow}>
@@ -45,9 +50,8 @@ export function ShootoutBoard({ teams, status, regularRounds }: ShootoutBoardPro
         <ScrollView
           ref={scrollView}
           horizontal
-          onContentSizeChange={() =>
-            status.isSuddenDeath && scrollView.current?.scrollToEnd({ animated: false })
-          }
+          onLayout={showLatestRound}
+          onContentSizeChange={showLatestRound}
         >
           <View>
             {SIDES.map((side) => (

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/dimensions';
 import { DEFAULT_ROUND_COUNT, ROUND_COUNT_RANGE } from '../../lib/protocol/limits';
 import type { BySide, Side, Team } from '../../lib/protocol/models';
 import { useRuntime } from '../../lib/runtime/AppProvider';
@@ -31,7 +33,7 @@ export function ShootoutSetup({ teams }: { teams: BySide<Team> }) {
       <Section title="First to kick">
         <TeamPicker teams={teams} selectedSide={firstSide} onChange={setFirstSide} />
       </Section>
-      <Surface>
+      <Surface style={styles.rounds}>
         <Stepper
           label="Rounds"
           value={regularRounds}
@@ -48,3 +50,5 @@ export function ShootoutSetup({ teams }: { teams: BySide<Team> }) {
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({ rounds: { paddingVertical: SPACE.xs } });

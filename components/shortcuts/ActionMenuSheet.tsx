@@ -60,5 +60,5 @@ export function ActionMenuSheet({ onAdd }: { onAdd: (action: Action) => void }) 
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, minWidth: '45%', justifyContent: 'flex-start' },
+  button: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', justifyContent: 'flex-start' },
 });

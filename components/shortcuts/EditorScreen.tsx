@@ -85,7 +85,7 @@ export function EditorScreen({ cardId }: { cardId: string | undefined }) {
         </View>
         <TextField
           label="Title"
-          placeholder="Home goal"
+          placeholder={`Up to ${MAX_TITLE_LENGTH} characters`}
           isOnPage
           value={draft.title}
           onChangeText={(text) => updateDraft({ title: text })}

@@ -11,7 +11,7 @@ function NameList({ noun, names }: { noun: string; names: string[] }) {
   if (names.length === 0) return null;
   return (
     <Section title={formatCount(names.length, noun)}>
-      <AppText>{names.join(' · ')}</AppText>
+      <AppText>{names.join(', ')}</AppText>
     </Section>
   );
 }
@@ -31,11 +31,13 @@ export function ImportPreviewSheet({ plan }: { plan: ImportPlan }) {
     <Sheet
       title={hasAdditions ? 'Add these?' : 'Nothing new to add'}
       footer={
-        <>
-          {hasAdditions && <Button title="Add all" ignoresDoubleTap onPress={applyImport} />}
-          <Button title={hasAdditions ? 'Cancel' : 'Done'} variant="outlined" onPress={close} />
-        </>
+        hasAdditions ? (
+          <Button title="Add all" ignoresDoubleTap onPress={applyImport} />
+        ) : (
+          <Button title="Done" variant="outlined" onPress={close} />
+        )
       }
+      secondaryFooter={hasAdditions && <Button title="Cancel" variant="outlined" onPress={close} />}
     >
       <NameList noun="shortcut" names={cards.map(({ title }) => title)} />
       <NameList noun="timer" names={sequences.map(({ name }) => name)} />

@@ -17,7 +17,7 @@ export function ReadyMadePicker({ onSelect }: { onSelect: (card: CardContent) =>
           variant="outlined"
           isSmall
           onPress={() => onSelect(card)}
-          style={[layoutStyles.grow, { minWidth: '45%' }]}
+          style={[layoutStyles.grow, { flexBasis: '45%' }]}
         />
       ))}
     </Row>

@@ -18,7 +18,7 @@ import { CardGrid } from './CardGrid';
 import { SortableCardGrid } from './SortableCardGrid';
 import { TransferSheet } from './TransferSheet';
 
-const MIN_COLUMN_WIDTH = 190;
+const MIN_COLUMN_WIDTH = 210;
 
 function openEditor(cardId?: string) {
   router.navigate({ pathname: '/shortcuts/editor', params: cardId ? { cardId } : {} });

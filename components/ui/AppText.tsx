@@ -30,7 +30,7 @@ export function AppText({
       maxFontSizeMultiplier={hasLimitedScale ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
-        { color, textAlign: isCentered ? 'center' : 'left', flexShrink: 1 },
+        { color, textAlign: isCentered ? 'center' : 'left', flexShrink: 1, minWidth: 0 },
         style,
       ]}
       {...textProps}

@@ -16,15 +16,13 @@ export function ConfirmSheet({ confirmation, onConfirm, onCancel }: ConfirmSheet
       title={title}
       onDismiss={onCancel}
       footer={
-        <>
-          <Button
-            title={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={onConfirm}
-          />
-          <Button title={cancelLabel} variant="outlined" onPress={onCancel} />
-        </>
+        <Button
+          title={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={onConfirm}
+        />
       }
+      secondaryFooter={<Button title={cancelLabel} variant="outlined" onPress={onCancel} />}
     >
       <AppText tone="subdued" isCentered>
         {message}

@@ -15,7 +15,8 @@ import { useAndroidBack } from './useAndroidBack';
 import { useKeyboardHeight } from './useKeyboardHeight';
 import { useWindowLayout } from './useWindowLayout';
 
-const MAX_SHEET_WIDTH = 560;
+const SHEET_WIDTH = 560;
+const LANDSCAPE_SHEET_WIDTH = 700;
 const TALL_SHEET_HEIGHT = 620;
 const ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 /** Long enough that the second tap of a double tap cannot hit the rising sheet or its backdrop. */
@@ -26,6 +27,8 @@ interface SheetProps {
   titleIcon?: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** Below `footer`, or beside it on a phone in landscape. */
+  secondaryFooter?: ReactNode;
   /** `tall` has a fixed height, for content that changes. `list` is tall and scrolls by itself. */
   layout?: 'fit' | 'tall' | 'list';
   hasUnsavedChanges?: boolean;
@@ -40,6 +43,7 @@ export function Sheet(props: SheetProps) {
     title,
     titleIcon,
     footer,
+    secondaryFooter,
     layout = 'fit',
     hasUnsavedChanges,
     onDismiss,
@@ -74,6 +78,7 @@ export function Sheet(props: SheetProps) {
     bottomSheet.current?.forceClose();
   }, [isClosing]);
 
+  const sheetWidth = isShort ? LANDSCAPE_SHEET_WIDTH : SHEET_WIDTH;
   // The uncovered top of the backdrop is the tap target that closes the sheet.
   const topMargin = insets.top + (isShort || keyboardHeight > 0 ? SPACE.sm : MIN_TARGET_SIZE);
   const maxHeight = height - topMargin - SHEET_HANDLE_HEIGHT - keyboardHeight;
@@ -96,11 +101,13 @@ export function Sheet(props: SheetProps) {
         animationConfigs={ANIMATION}
         enablePanDownToClose={!hasUnsavedChanges}
         enableContentPanningGesture={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         onClose={dismissSheet}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+        containerStyle={{ marginHorizontal: Math.max(0, (width - sheetWidth) / 2) }}
       >
         <BottomSheetView>
           <View
@@ -126,7 +133,14 @@ export function Sheet(props: SheetProps) {
                 {children}
               </ScrollView>
             )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && (
+              <View style={[styles.footer, isShort && styles.footerRow]}>
+                <View style={isShort && layoutStyles.fill}>{footer}</View>
+                {secondaryFooter && (
+                  <View style={isShort && layoutStyles.fill}>{secondaryFooter}</View>
+                )}
+              </View>
+            )}
           </View>
         </BottomSheetView>
       </BottomSheet>
@@ -139,4 +153,5 @@ const styles = StyleSheet.create({
   title: { justifyContent: 'center', paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
   content: { flexGrow: 1, gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+  footerRow: { flexDirection: 'row-reverse', alignItems: 'center', paddingTop: SPACE.sm },
 });

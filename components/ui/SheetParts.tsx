@@ -28,7 +28,7 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps) {
 }
 
 export function SheetBackground() {
-  return <View style={useStyles().background} />;
+  return <View testID="sheet-background" style={useStyles().background} />;
 }
 
 export function SheetHandle() {

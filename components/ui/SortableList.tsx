@@ -54,6 +54,8 @@ export function SortableList<Item>(props: SortableListProps<Item>) {
       customHandle
       overDrag="vertical"
       dragActivationDelay={0}
+      // A quick drag moves this far before it activates; the default of 5 would cancel it.
+      dragActivationFailOffset={MIN_TARGET_SIZE}
       activeItemScale={1.02}
       itemEntering={null}
       itemExiting={null}

@@ -1,11 +1,11 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RADIUS, SPACE } from '../../constants/dimensions';
 import { useRuntime } from '../../lib/runtime/AppProvider';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { IsSwipingContext, Tappable } from './Tappable';
 import { createStyleHook } from './theme';
 
 interface SwipeToDeleteProps {
@@ -18,6 +18,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   const { haptics } = useRuntime();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function deleteRow() {
     swipeable.current?.close();
@@ -40,9 +41,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={haptics.playPulse}
     >
-      {children}
+      <IsSwipingContext value={isSwiping}>{children}</IsSwipingContext>
     </Swipeable>
   );
 }

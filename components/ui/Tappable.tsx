@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE } from '../../constants/dimensions';
@@ -6,6 +6,9 @@ import { useRuntime } from '../../lib/runtime/AppProvider';
 import { useStoreValue } from '../../lib/runtime/hooks';
 import { selectCanSend } from '../../lib/stores/sessionStore';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
+
+/** True inside a row that is being swiped, where lifting the finger is not a tap. */
+export const IsSwipingContext = createContext(false);
 
 /** The behaviour that every control shares. */
 export interface ControlProps {
@@ -36,6 +39,7 @@ export function Tappable({
   ...pressableProps
 }: TappableProps) {
   const { haptics } = useRuntime();
+  const isSwiping = use(IsSwipingContext);
   const guardDoubleTap = useDoubleTapGuard();
   const isBlocked = useStoreValue(
     'session',
@@ -44,6 +48,7 @@ export function Tappable({
   const isDisabled = disabled || isBlocked;
 
   function activate() {
+    if (isSwiping) return;
     haptics.playPulse();
     onPress();
   }

@@ -11,10 +11,13 @@ const PERMISSION_PROBE_PREFIX = 'rnzeroconf-';
 /** A computer with several interfaces also advertises addresses that a phone cannot reach. */
 const LOOPBACK_OR_LINK_LOCAL = /^(127\.|169\.254\.)/;
 
-function toDiscoveredServer(service: Service): DiscoveredServer | null {
+/** On Android, react-native-zeroconf 0.17.7 omits `host` when the service has no address. */
+function toDiscoveredServer(
+  service: Omit<Service, 'host'> & { host?: string },
+): DiscoveredServer | null {
   if (service.name.startsWith(PERMISSION_PROBE_PREFIX)) return null;
 
-  const hostname = service.host.replace(/\.$/, '').toLowerCase();
+  const hostname = (service.host ?? '').replace(/\.$/, '').toLowerCase();
   const ipv4 = service.ipv4.find((ip) => !LOOPBACK_OR_LINK_LOCAL.test(ip)) ?? service.ipv4[0];
   const result = parseAddress(ipv4 ?? hostname, String(service.port));
   if (!result.ok) return null;

@@ -63,5 +63,5 @@ export const MEDIA_ACTIONS = {
   'media.pause': defineTransportAction('media.pause', 'Pause media'),
   'media.next': defineTransportAction('media.next', 'Next media item'),
   'media.previous': defineTransportAction('media.previous', 'Previous media item'),
-  'media.stop': defineFixedAction('Stop media', 'Media off', { type: 'media.stop', params: {} }),
+  'media.stop': defineFixedAction('Stop media', 'Media', { type: 'media.stop', params: {} }),
 };

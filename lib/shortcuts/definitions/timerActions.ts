@@ -38,7 +38,7 @@ export const TIMER_ACTIONS = {
         : { kind: 'unavailable', message: 'No timer is running.' },
     needsSettledState: () => true,
   }),
-  'timer.stop': defineFixedAction('Stop timer', 'Timer off', { type: 'timer.stop', params: {} }),
+  'timer.stop': defineFixedAction('Stop timer', 'Timer', { type: 'timer.stop', params: {} }),
   wait: defineAction({
     title: 'Wait',
     schema: z.object({ seconds: createIntegerSchema(WAIT_SECONDS_RANGE) }),

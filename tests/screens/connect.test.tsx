@@ -1,0 +1,130 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { TEST_PIN } from '../../dev/server/identity';
+import {
+  fill,
+  findButton,
+  findTab,
+  launchApp,
+  launchPairedApp,
+  openPinScreen,
+  restartApp,
+  tap,
+} from '../support/app';
+import { advanceWallClock, createServices, startServer } from '../support/environment';
+
+async function enterWrongPins(attemptCount) {
+  for (let attempt = 0; attempt < attemptCount; attempt += 1) await tap(...'000000');
+}
+
+describe('Connect', () => {
+  it('pairs through a pasted URL', async () => {
+    const server = await startServer();
+    await launchApp();
+    await fill('Host', ` HTTP://127,0,0,1:${server.port}/ `);
+    await tap('Connect', ...TEST_PIN);
+    expect(await findTab('Game')).toBeSelected();
+  });
+
+  it('names the fault in a malformed address', async () => {
+    await launchApp();
+    await fill('Host', '192.168.1.300');
+    await tap('Connect');
+    expect(screen.getByText('Each number in an IP address is 255 or less.')).toBeOnTheScreen();
+  });
+
+  it('opens the system settings when local network access is denied', async () => {
+    const services = createServices();
+    services.discovery.setError('permissionDenied');
+    await launchApp(services);
+    await tap('Open Settings');
+    expect(services.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('connects a saved profile in one tap after a restart', async () => {
+    await restartApp(await launchPairedApp());
+    await tap(/^Main Stand.*Nearby/);
+    expect(await findTab('Game')).toBeSelected();
+  });
+
+  it('keeps the token out of AsyncStorage', async () => {
+    const { services } = await launchPairedApp();
+    const [token] = services.tokens.values();
+    const storedValues = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(token).toHaveLength(64);
+    expect(JSON.stringify(storedValues)).not.toContain(token);
+  });
+
+  it('renames a profile', async () => {
+    await restartApp(await launchPairedApp());
+    await tap('Edit Main Stand');
+    await fill('Name', '  North   End ');
+    await tap('Save');
+    expect(await findButton(/^North End,/)).toBeOnTheScreen();
+  });
+
+  it('removes the token with a deleted profile', async () => {
+    const { services } = await restartApp(await launchPairedApp());
+    await tap('Edit Main Stand', 'Delete scoreboard', 'Delete');
+    expect(services.tokens.size).toBe(0);
+  });
+
+  it('follows a moved server with the same token', async () => {
+    const app = await launchPairedApp();
+    await app.server.close();
+    const { services } = await restartApp(app);
+    const movedServer = await startServer();
+    act(() => services.advertise(movedServer));
+    await tap(/^Moved to/);
+    expect(await findTab('Game')).toBeSelected();
+  });
+});
+
+describe('PIN', () => {
+  it('shows the error and clears the boxes after a wrong PIN', async () => {
+    await openPinScreen(await startServer());
+    await enterWrongPins(1);
+    await screen.findByText('Wrong PIN. 4 tries left.');
+    expect(screen.getByLabelText('PIN, 0 of 6 digits entered')).toBeOnTheScreen();
+  });
+
+  it('keeps the lockout across a restart', async () => {
+    const app = await openPinScreen(await startServer());
+    await enterWrongPins(5);
+    await screen.findByText(/^Try again in/);
+    await restartApp(app);
+    await tap(/^Main Stand/);
+    expect(await findButton('1')).toBeDisabled();
+  });
+
+  it('accepts a PIN once the lockout has ended', async () => {
+    await openPinScreen(await startServer());
+    await enterWrongPins(5);
+    await screen.findByText(/^Try again in/);
+    advanceWallClock(30_000);
+    await tap(...TEST_PIN);
+    expect(await findTab('Game')).toBeSelected();
+  });
+
+  it('names the minimum version to an old server', async () => {
+    await openPinScreen(await startServer({ scenario: 'old-version' }));
+    await tap(...TEST_PIN);
+    expect(await screen.findByText('Version 1.0.0 or newer is needed.')).toBeOnTheScreen();
+  });
+
+  it('does not count a server that never answers as a failed attempt', async () => {
+    const server = await startServer({ faults: { isDroppingTraffic: true } });
+    await openPinScreen(server);
+    await enterWrongPins(1);
+    await screen.findByText(/^Cannot reach/);
+    server.faults.isDroppingTraffic = false;
+    await enterWrongPins(1);
+    expect(await screen.findByText('Wrong PIN. 4 tries left.')).toBeOnTheScreen();
+  });
+
+  it('cancels the pairing on Back', async () => {
+    await openPinScreen(await startServer());
+    await tap('Back');
+    expect(await findButton('Connect')).toBeOnTheScreen();
+  });
+});
