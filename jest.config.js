@@ -19,7 +19,6 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/{lib,components,dev}/**/*.test.ts'],
       setupFiles: ['<rootDir>/tests/support/seedPropertyTests.ts'],
-      transform: { '\\.[jt]sx?$': 'babel-jest' },
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

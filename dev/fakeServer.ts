@@ -19,7 +19,7 @@ const AUTHENTICATED_ROOM = 'authenticated';
 const UNBROADCAST_COMMAND_TYPES: CommandType[] = ['ping', 'diagnostics.send'];
 
 /** Network and server faults. They can be changed while the server runs. */
-export interface Faults {
+interface Faults {
   /** The delay before a command is applied and acknowledged. */
   ackDelayMs: number;
   /** Above 0, `state` follows the ack by this long; otherwise it precedes the ack. */
@@ -31,7 +31,7 @@ export interface Faults {
   silentDisplayIds: string[];
 }
 
-export interface FakeServerOptions {
+interface FakeServerOptions {
   /** 0 selects a free port. */
   port?: number;
   host?: string;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDelayToNextSecond, projectClock, toDisplaySeconds, trackClockSample } from './clock';
 import { formatTime } from './time';
 

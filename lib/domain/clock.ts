@@ -14,7 +14,7 @@ export const DIRECTION_OPTIONS: { value: Direction; label: string }[] = [
   { value: 'down', label: 'Count down' },
 ];
 
-export type ClockSample = Pick<Clock, 'running' | 'direction' | 'valueMs'>;
+type ClockSample = Pick<Clock, 'running' | 'direction' | 'valueMs'>;
 
 /** The clock's value at the local time `anchoredAt`. */
 export interface ClockAnchor extends ClockSample {

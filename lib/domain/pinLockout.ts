@@ -7,7 +7,7 @@ export const pinLockoutSchema = z.object({
   failedAttemptCount: z.int().min(0),
   lockedAt: z.number().nullable(),
 });
-export type PinLockout = z.infer<typeof pinLockoutSchema>;
+type PinLockout = z.infer<typeof pinLockoutSchema>;
 
 export const NO_PIN_LOCKOUT: PinLockout = { failedAttemptCount: 0, lockedAt: null };
 

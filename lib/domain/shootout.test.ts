@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { evaluateShootout, getDecidingResult } from './shootout';
 
 // Kick by kick (1 scored, 0 missed), from openfootball/worldcup, CC0: https://github.com/openfootball/worldcup

@@ -27,7 +27,7 @@ export function createSearchMatcher(query: string): (searchKey: string) => boole
 }
 
 /** Counts code points, so that an emoji outside the Basic Multilingual Plane counts once. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createMusicPlaylist, createSampleState } from '../../dev/server/sampleData';
 import { parseAck, parseAuthError } from '../connection/results';
 import { mutateArbitrarily } from '../../tests/support/arbitraries';

@@ -111,7 +111,7 @@ export type Sections = {
   [Name in SectionName]: z.output<(typeof SECTIONS)[Name]['schema']> | undefined;
 };
 
-export interface ParsedState {
+interface ParsedState {
   sections: Sections;
   errors: SectionErrors;
   serverTimeMs: number | undefined;

@@ -4,7 +4,7 @@ import type { SectionName } from '../protocol/stateParser';
 import type { Stores } from '../stores/stores';
 import { APP_BUILD } from './appInfo';
 
-export const MAX_LOG_ENTRY_COUNT = 500;
+const MAX_LOG_ENTRY_COUNT = 500;
 
 /** A closed set of codes, so that no name, address, secret or server text can enter the log. */
 type LogCode =
@@ -13,8 +13,6 @@ type LogCode =
   | `state.${SectionName}.unusable`
   | 'tick.invalid'
   | 'screen.renderError';
-
-export type DiagnosticsLog = ReturnType<typeof createDiagnosticsLog>;
 
 export function createDiagnosticsLog({ stores }: { stores: Stores }) {
   return {

@@ -8,8 +8,6 @@ const TOAST_BASE_DURATION_MS = 3000;
 const TOAST_DURATION_PER_CHARACTER_MS = 40;
 const OFFER_DURATIONS_MS: Record<Offer['kind'], number> = { scorer: 8000, undo: 10_000 };
 
-export type Notifier = ReturnType<typeof createNotifier>;
-
 export function createNotifier(deps: { stores: Stores; scheduler: Scheduler; haptics: Haptics }) {
   const { stores, scheduler, haptics } = deps;
   let cancelToastTimer: CancelTimer | undefined;

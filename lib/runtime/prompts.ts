@@ -3,8 +3,6 @@ import type { Command } from '../protocol/commands';
 import type { Confirmation, PlayerRequest, Prompt } from '../stores/feedbackStore';
 import type { Stores } from '../stores/stores';
 
-export type Prompts = ReturnType<typeof createPrompts>;
-
 /** Returns the question that precedes `command` wherever the user sends it, or null. */
 export function getCommandConfirmation(command: Command): Confirmation | null {
   if (command.type === 'blackout.set' && command.params.enabled) {

@@ -8,8 +8,6 @@ import type { CancelTimer } from './scheduler';
 /** Android's NSD fails a scan that starts straight after the previous one stopped. */
 const RESCAN_DELAY_MS = 500;
 
-export type ServerDiscovery = ReturnType<typeof createServerDiscovery>;
-
 /** Scans while the app is in the foreground and not connected. */
 export function createServerDiscovery({ stores, services, scheduler }: RuntimeCore) {
   const { discovery } = services;

@@ -29,7 +29,7 @@ export const SIDE_FIELD = {
 } as const;
 
 export const switchModeSchema = z.enum(['on', 'off', 'toggle']);
-export type SwitchMode = z.infer<typeof switchModeSchema>;
+type SwitchMode = z.infer<typeof switchModeSchema>;
 
 export const MODE_FIELD = {
   key: 'mode',

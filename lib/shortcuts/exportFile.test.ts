@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mutateArbitrarily } from '../../tests/support/arbitraries';
 import { INITIAL_SEQUENCES } from '../domain/sequences';
 import { parseExportFile, serializeExportFile } from './exportFile';

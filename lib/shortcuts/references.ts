@@ -3,7 +3,7 @@ import { UNREADABLE_STATE_PLAN, type ActionPlan, type FieldOption } from './acti
 
 /** Identifies a playlist, item, track, banner or timer sequence. */
 export const referenceSchema = z.object({ id: z.string(), name: z.string() });
-export type Reference = z.infer<typeof referenceSchema>;
+type Reference = z.infer<typeof referenceSchema>;
 
 type Target = { id: string; name: string } | { id: string; title: string };
 

@@ -5,7 +5,7 @@ import type { Scoreboard } from '../domain/scoreboard';
 import type { BySide } from '../protocol/models';
 import type { SectionErrors } from '../protocol/stateParser';
 
-export interface ScoreboardState extends Scoreboard {
+interface ScoreboardState extends Scoreboard {
   errors: SectionErrors;
   displayReports: DisplayReport[];
 }

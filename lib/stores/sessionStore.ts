@@ -3,7 +3,7 @@ import type { RetryStatus } from '../connection/connection';
 import type { ConnectionFailure } from '../connection/results';
 import type { ServerTarget } from '../domain/profiles';
 
-export interface SessionState {
+interface SessionState {
   /** The route group that is shown. */
   stage: 'connect' | 'pin' | 'remote';
   status: 'idle' | 'authenticating' | 'connected' | 'reconnecting' | 'failed';

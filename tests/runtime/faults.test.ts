@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { startFakeServer } from '../../dev/fakeServer';
 import { registerCleanup, setAppState } from '../support/environment';
 import { connectRuntime } from '../support/runtime';

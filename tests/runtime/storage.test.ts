@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SERVER_HOST } from '../../dev/server/identity';
 import { mutateArbitrarily } from '../support/arbitraries';
 import storedFormat1 from '../fixtures/storedFormat1.json';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 function listPaths(value, path = []) {
   if (typeof value !== 'object' || value === null) return [path];
