@@ -38,6 +38,8 @@ function advertiseServer(port: number, version: string) {
   bonjour.publish({
     ...MDNS_SERVICE,
     name: SERVER_NAME,
+    // The default is the bare hostname, which mDNS clients cannot resolve.
+    host: 'touchline-fake-server.local',
     port,
     txt: { [MDNS_VERSION_KEY]: version },
   });

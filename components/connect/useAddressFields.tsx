@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { COMPACT_FONT_SCALE } from '../../constants/typography';
 import { parseAddress, type Address, type AddressResult } from '../../lib/domain/address';
 import { FieldError } from '../ui/FieldError';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -40,6 +41,7 @@ export function useAddressFields(initialAddress: Address, onSubmit?: (address: A
           value={host}
           onChangeText={createChangeHandler(setHost)}
           onSubmitEditing={submit}
+maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           isInvalid={error?.field === 'host'}
           inputMode="url"
           autoCapitalize="none"
@@ -51,6 +53,7 @@ export function useAddressFields(initialAddress: Address, onSubmit?: (address: A
           value={port}
           onChangeText={createChangeHandler(setPort)}
           onSubmitEditing={submit}
+maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           isInvalid={error?.field === 'port'}
           inputMode="numeric"
           style={layoutStyles.fill}

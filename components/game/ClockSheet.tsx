@@ -32,6 +32,10 @@ export function ClockSheet() {
     'clock',
     ({ displaySeconds }) => draft.seconds ?? displaySeconds ?? 0,
   );
+  const isTimeUnchanged = useStoreValue(
+    'clock',
+    ({ displaySeconds }) => displaySeconds === draft.seconds,
+  );
   const updateDraft = (changes: ClockCorrection) =>
     setDraft((current) => ({ ...current, ...changes }));
 
@@ -44,7 +48,7 @@ export function ClockSheet() {
   }
 
   const correction: ClockCorrection = {
-    seconds: draft.seconds,
+    seconds: isTimeUnchanged && !clock.running ? undefined : draft.seconds,
     period: draft.period === clock.period ? undefined : draft.period,
     direction: draft.direction === clock.direction ? undefined : draft.direction,
   };

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/dimensions';
 import { AnimationButtons } from '../animations/AnimationButtons';
+import { useOpenTab } from '../shell/useOpenTab';
 import { CardGrid } from '../shortcuts/CardGrid';
 import { Button } from '../ui/Button';
 import { EmptyMessage } from '../ui/EmptyMessage';
@@ -14,6 +14,7 @@ const MIN_WIDTH = 340;
 
 /** The tablet's second column: animations and shortcuts. */
 export function GameSidebar() {
+  const openTab = useOpenTab();
   const width = Math.max(MIN_WIDTH, useWindowLayout().width * WIDTH_FRACTION);
   return (
     <View style={[styles.sidebar, { width }]}>
@@ -37,7 +38,7 @@ export function GameSidebar() {
               title="Set them up"
               variant="outlined"
               isSmall
-              onPress={() => router.navigate('/shortcuts')}
+              onPress={() => openTab('shortcuts')}
             />
           </EmptyMessage>
         }

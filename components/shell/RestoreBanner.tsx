@@ -9,7 +9,7 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 import { useNow } from '../ui/useNow';
 import { Banner } from './Banner';
 
-const DETAIL = 'The board has been reset.';
+const DETAIL = 'The board was reset.';
 
 function RestoreOfferBanner({ snapshot }: { snapshot: Snapshot }) {
   const { restore } = useRuntime();

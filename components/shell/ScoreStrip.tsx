@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../constants/dimensions';
 import { abbreviateTeamName } from '../../lib/domain/text';
@@ -12,6 +11,7 @@ import { layoutStyles } from '../ui/layoutStyles';
 import { Numerals } from '../ui/Numerals';
 import { Row } from '../ui/Row';
 import { Tappable } from '../ui/Tappable';
+import { useOpenTab } from './useOpenTab';
 
 export const SCORE_STRIP_HEIGHT = MIN_TARGET_SIZE;
 const FONT_SIZE = 26;
@@ -35,9 +35,10 @@ function StripTeam({ side }: { side: Side }) {
 }
 
 export function ScoreStrip() {
+  const openTab = useOpenTab();
   const isConnected = useIsConnected();
   return (
-    <Tappable label="Show score and clock" onPress={() => router.navigate('/game')}>
+    <Tappable label="Show score and clock" onPress={() => openTab('game')}>
       <BoardPanel style={styles.strip}>
         <Row gap={6} style={!isConnected && styles.stale}>
           <StripTeam side="home" />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/dimensions';
-import { evaluateShootout, type ShootoutRecord } from '../../lib/domain/shootout';
+import type { ShootoutRecord, ShootoutStatus } from '../../lib/domain/shootout';
 import type { BySide, Team } from '../../lib/protocol/models';
 import { layoutStyles } from '../ui/layoutStyles';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -12,29 +12,25 @@ import { ShootoutBoard } from './ShootoutBoard';
 export interface ShootoutProps {
   teams: BySide<Team>;
   record: ShootoutRecord;
+  status: ShootoutStatus;
 }
 
-export function ActiveShootout({ teams, record }: ShootoutProps) {
+export function ActiveShootout(props: ShootoutProps) {
   const { width, height } = useWindowLayout();
   const isLandscape = width > height;
-  const status = evaluateShootout(record);
   return (
-    <ScrollBody
-      bottomPadding={SPACE.md}
-      contentStyle={[styles.content, isLandscape ? styles.columns : layoutStyles.readableColumn]}
-    >
-      <View style={isLandscape && layoutStyles.fill}>
-        <ShootoutBoard teams={teams} status={status} regularRounds={record.regularRounds} />
-      </View>
-      <View style={[layoutStyles.list, isLandscape ? layoutStyles.fill : layoutStyles.grow]}>
-        <KickPrompt teams={teams} record={record} />
-        <KickControls teams={teams} record={record} />
-      </View>
-    </ScrollBody>
+    <ScrollBody bottomPadding={SPACE.md} contentStyle={[styles.content, !isLandscape && layoutStyles.readableColumn]}>
+<View style={isLandscape ? styles.columns : styles.rows}>
+<View style={isLandscape && layoutStyles.fill}><ShootoutBoard {...props} /></View>
+<View style={[layoutStyles.list, isLandscape ? layoutStyles.fill : layoutStyles.grow]}>
+<KickPrompt {...props} /><KickControls {...props} />
+</View></View>
+</ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.sm, paddingTop: 0 },
+  content: { justifyContent: 'center', paddingTop: 0 },
+  rows: { flexGrow: 1, gap: SPACE.sm },
   columns: { flexDirection: 'row', gap: SPACE.lg },
 });

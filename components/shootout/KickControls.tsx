@@ -1,6 +1,6 @@
 import { RADIUS, SPACE } from '../../constants/dimensions';
 import { getOppositeSide } from '../../lib/domain/scoreboard';
-import { createKickCommand, evaluateShootout } from '../../lib/domain/shootout';
+import { createKickCommand } from '../../lib/domain/shootout';
 import type { Command } from '../../lib/protocol/commands';
 import { useRuntime } from '../../lib/runtime/AppProvider';
 import { AppText } from '../ui/AppText';
@@ -19,14 +19,14 @@ const KICK_BUTTONS = [
   { result: 'missed', title: 'Missed', icon: 'close-circle' },
 ] as const;
 
-export function KickControls({ teams, record }: ShootoutProps) {
+export function KickControls({ teams, record, status }: ShootoutProps) {
   const styles = useStyles();
   const { submitCommand } = useRuntime();
   const { isCompact, isNarrow } = useWindowLayout();
   // Shared by all three buttons: a thumb that lands on two of them records one result.
   const guardDoubleTap = useDoubleTapGuard();
   const { firstSide, regularRounds, results } = record;
-  const isDecided = evaluateShootout(record).winningSide !== null;
+  const isDecided = status.winningSide !== null;
   const submitOnce = (command: Command) => guardDoubleTap(() => submitCommand(command));
 
   const hasKicks = results.length > 0;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/dimensions';
 import { getOppositeSide } from '../../lib/domain/scoreboard';
-import { evaluateShootout, getDecidingResult, getKickSide } from '../../lib/domain/shootout';
+import { getDecidingResult, getKickSide } from '../../lib/domain/shootout';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { TintedCircle } from '../ui/TintedCircle';
@@ -14,8 +14,8 @@ const DECIDING_KICK_HINTS = {
   missed: 'They must score to stay in.',
 };
 
-function describeShootout({ teams, record }: ShootoutProps) {
-  const { winningSide, scores, round, isSuddenDeath } = evaluateShootout(record);
+function describeShootout({ teams, record, status }: ShootoutProps) {
+  const { winningSide, scores, round, isSuddenDeath } = status;
   if (winningSide) {
     const score = `${scores[winningSide]}–${scores[getOppositeSide(winningSide)]}`;
     return {

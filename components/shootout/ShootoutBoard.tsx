@@ -1,8 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/dimensions';
-import type { ShootoutStatus } from '../../lib/domain/shootout';
-import { SIDES, type BySide, type Team } from '../../lib/protocol/models';
+import { SIDES } from '../../lib/protocol/models';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { BoardPanel } from '../ui/BoardPanel';
@@ -11,6 +10,7 @@ import { layoutStyles } from '../ui/layoutStyles';
 import { Numerals } from '../ui/Numerals';
 import { Row } from '../ui/Row';
 import { useWindowLayout } from '../ui/useWindowLayout';
+import type { ShootoutProps } from './ActiveShootout';
 import { KickMark } from './KickMark';
 
 const SIZES = {
@@ -19,14 +19,8 @@ const SIZES = {
   tablet: { nameHeight: 100, markSize: 56, scoreSize: 92 },
 };
 
-interface ShootoutBoardProps {
-  teams: BySide<Team>;
-  status: ShootoutStatus;
-  regularRounds: number;
-}
-
 /** Both teams' kicks share one scroll view, so that rounds stay aligned; the names overlay it. */
-export function ShootoutBoard({ teams, status, regularRounds }: ShootoutBoardProps) {
+export function ShootoutBoard({ teams, status, record: { regularRounds } }: ShootoutProps) {
   const { isCompact, isTablet } = useWindowLayout();
   const scrollView = useRef<ScrollView>(null);
   const phoneSizes = isCompact ? SIZES.compact : SIZES.phone;

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { toShootoutRecord } from '../../lib/domain/shootout';
+import { getShownStatus, toShootoutRecord } from '../../lib/domain/shootout';
 import { useStoreValue } from '../../lib/runtime/hooks';
 import { layoutStyles } from '../ui/layoutStyles';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -15,7 +15,14 @@ function ShootoutContent() {
   if (teams && shootout && !shootout.active) return <ShootoutSetup teams={teams} />;
 
   const record = teams && shootout && toShootoutRecord(shootout, teams);
-  if (record) return <ActiveShootout teams={teams} record={record} />;
+  if (record)
+    return (
+      <ActiveShootout
+        teams={teams}
+        record={record}
+        status={getShownStatus(record, shootout, teams)}
+      />
+    );
   return (
     <ScrollBody contentStyle={layoutStyles.readableColumn}>
       <SectionErrorMessage section={teams ? 'shootout' : 'teams'} />

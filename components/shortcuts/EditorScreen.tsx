@@ -18,6 +18,8 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollBody } from '../ui/ScrollBody';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
+import { selectStyles } from '../ui/theme';
+import { useWindowLayout } from '../ui/useWindowLayout';
 import { ActionList } from './ActionList';
 import { CardFace } from './CardFace';
 import { ColorPicker } from './ColorPicker';
@@ -27,6 +29,7 @@ import { useCardDraft } from './useCardDraft';
 
 export function EditorScreen({ cardId }: { cardId: string | undefined }) {
   const { cards, prompts } = useRuntime();
+  const { isCompact, isShort } = useWindowLayout();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const savedCard = useCards().find(({ id }) => id === cardId);
   const { draft, isEdited, updateDraft, discardDraft } = useCardDraft(savedCard);
@@ -80,17 +83,20 @@ export function EditorScreen({ cardId }: { cardId: string | undefined }) {
         />
       </ScreenHeader>
       <ScrollBody scrollRef={scrollRef} contentStyle={styles.content}>
-        <View accessible role="img" aria-label="Preview" style={styles.preview}>
-          <CardFace card={{ ...draft, title: draft.title.trim() || 'Untitled' }} />
+        <View style={selectStyles(styles, 'identity', { isCompact, isShort })}>
+          <View accessible role="img" aria-label="Preview" style={styles.preview}>
+            <CardFace card={{ ...draft, title: draft.title.trim() || 'Untitled' }} />
+          </View>
+          <TextField
+            label="Title"
+            placeholder={`Up to ${MAX_TITLE_LENGTH} characters`}
+            isOnPage
+            value={draft.title}
+            onChangeText={(text) => updateDraft({ title: text })}
+            error={titleError}
+            style={isShort && layoutStyles.fill}
+          />
         </View>
-        <TextField
-          label="Title"
-          placeholder={`Up to ${MAX_TITLE_LENGTH} characters`}
-          isOnPage
-          value={draft.title}
-          onChangeText={(text) => updateDraft({ title: text })}
-          error={titleError}
-        />
         <Section title="Actions">
           <FieldError message={showsErrors && !hasActions ? 'Add at least one action.' : null} />
           <ActionList
@@ -121,5 +127,9 @@ export function EditorScreen({ cardId }: { cardId: string | undefined }) {
 const styles = StyleSheet.create({
   content: { gap: 20 },
   saveButton: { marginRight: SPACE.md, paddingHorizontal: SPACE.lg },
+  identity: { gap: SPACE.lg },
+  // On a small screen the title comes first, where the keyboard does not cover it.
+  isCompact: { flexDirection: 'column-reverse' },
+  isShort: { flexDirection: 'row' },
   preview: { width: 180, alignSelf: 'center' },
 });

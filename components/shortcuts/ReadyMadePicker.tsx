@@ -16,6 +16,7 @@ export function ReadyMadePicker({ onSelect }: { onSelect: (card: CardContent) =>
           iconTone="accent"
           variant="outlined"
           isSmall
+hasLimitedScale
           onPress={() => onSelect(card)}
           style={[layoutStyles.grow, { flexBasis: '45%' }]}
         />

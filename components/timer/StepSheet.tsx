@@ -63,7 +63,7 @@ export function StepSheet({ title, step = BLANK_STEP, onSave, onDelete }: StepSh
       hasUnsavedChanges={isEdited}
       footer={<Button title="Save" onPress={saveStep} />}
     >
-      <TextField label="Label" placeholder="For example, Drinks break" {...labelField.fieldProps} />
+      <TextField label="Label" placeholder="e.g. Drinks break" {...labelField.fieldProps} />
       <Row style={styles.duration}>
         {DURATION_FIELDS.map(({ field, label }) => (
           <TextField

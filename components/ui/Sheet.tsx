@@ -85,7 +85,8 @@ export function Sheet(props: SheetProps) {
   const sizeStyle = {
     maxHeight,
     height: layout === 'fit' ? undefined : Math.min(maxHeight, TALL_SHEET_HEIGHT),
-    paddingBottom: Math.max(keyboardHeight > 0 ? 0 : insets.bottom, SPACE.lg),
+    // Kept above the keyboard too: Android reports its height without the navigation bar's.
+    paddingBottom: Math.max(insets.bottom, SPACE.lg),
   };
 
   return (

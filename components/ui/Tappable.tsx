@@ -49,8 +49,9 @@ export function Tappable({
 
   function activate() {
     if (isSwiping) return;
-    haptics.playPulse();
     onPress();
+    // Last, so that choosing a haptic strength plays the new one.
+    haptics.playPulse();
   }
 
   return (

@@ -55,15 +55,21 @@ export function Wheel({ label, value, range, onChange }: WheelProps) {
 
   const pan = Gesture.Pan()
     .minDistance(4)
-    .onStart(() => isMoving.set(true))
-    .onChange(({ changeY }) =>
-      position.set(clamp(position.get() - changeY / WHEEL_ROW_HEIGHT, min, max)),
-    )
+    .onStart(() => {
+      'worklet';
+      isMoving.set(true);
+    })
+    .onChange(({ changeY }) => {
+      'worklet';
+      position.set(clamp(position.get() - changeY / WHEEL_ROW_HEIGHT, min, max));
+    })
     .onEnd(({ velocityY }) => {
+      'worklet';
       const flingDistance = Math.abs(velocityY) > MIN_FLING_SPEED ? velocityY * FLING_SECONDS : 0;
       const row = clamp(Math.round(position.get() - flingDistance / WHEEL_ROW_HEIGHT), min, max);
       position.set(
         withTiming(row, SETTLE_ANIMATION, (isFinished) => {
+          'worklet';
           if (!isFinished) return;
           isMoving.set(false);
           // With Reduce Motion the wheel jumps to `row`, and the reaction does not see it move.
@@ -73,6 +79,7 @@ export function Wheel({ label, value, range, onChange }: WheelProps) {
     });
 
   const tap = Gesture.Tap().onEnd(({ y }) => {
+    'worklet';
     const rowOffset = Math.floor(y / WHEEL_ROW_HEIGHT) - (VISIBLE_ROW_COUNT - 1) / 2;
     if (rowOffset !== 0 && !isMoving.get()) scheduleOnRN(selectValue, value + rowOffset);
   });

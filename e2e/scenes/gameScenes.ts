@@ -22,6 +22,7 @@ export const GAME_SCENES = {
   'game-extreme': defineRemoteScene(({ server }) => applyExtremeState(server)),
   'game-who-scored': defineTapScene('Increase Harbour Town score'),
   'game-undo': defineTapScene('Stop clock'),
+  'game-both-offers': defineTapScene('Stop clock', 'Increase Harbour Town score'),
   'game-locked': defineTapScene('Lock controls'),
   'game-timer-and-media': defineRemoteScene(({ server }) => {
     runWarmUp(server);
@@ -96,6 +97,7 @@ export const GAME_SCENES = {
     runWarmUp(server);
     await device.tap('Timer', /^Warm-up, 3/);
   }),
+  'timer-rename': defineTapScene('Timer', /^Warm-up, 3/, 'Rename timer'),
   'timer-empty': defineRemoteScene(async ({ device }) => {
     await device.restartWith('sequences', () => ({ sequences: [] }));
     await device.tap(/^Main Stand/, 'Timer');

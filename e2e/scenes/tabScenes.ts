@@ -58,6 +58,11 @@ export const TAB_SCENES = {
   music: defineTabScene('Music'),
   'music-playlist': defineTabScene('Music', { prepare: playWarmUp, taps: [/^Warm-up, 8/] }),
   'music-large': defineTabScene('Music', { scenario: 'large', taps: [/^Full library/] }),
+  'music-no-matches': defineRemoteScene(async ({ device }) => {
+    await device.openTab('Music');
+    await device.tap(/^Full library/);
+    await device.fill('Search', 'bagpipes');
+  }, { scenario: 'large' }),
   'music-empty': defineTabScene('Music', { scenario: 'empty' }),
   'music-unreadable': defineTabScene('Music', { prepare: corruptSections }),
   'music-reconnecting': defineTabScene('Music', { prepare: (server) => server.close() }),
@@ -83,6 +88,8 @@ export const TAB_SCENES = {
   'editor-action': defineTabScene('Shortcuts', {
     taps: ['New shortcut', 'Add action', 'Animation'],
   }),
+  'editor-action-time': defineTabScene('Shortcuts', { taps: ['New shortcut', 'Add action', 'Set clock'] }),
+  'editor-action-number': defineTabScene('Shortcuts', { taps: ['New shortcut', 'Add action', 'Set score'] }),
   'editor-options': defineTabScene('Shortcuts', {
     taps: ['New shortcut', 'Add action', 'Banner', /^Choose/],
   }),
@@ -93,6 +100,24 @@ export const TAB_SCENES = {
     );
   }),
   'import-refused': defineRemoteScene(({ device }) => device.importFile('{"format": "touchl')),
+  'save-failed': defineRemoteScene(async ({ device }) => {
+    await device.openTab('Shortcuts');
+    await device.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error('Simulated full disk');
+      };
+    });
+    await device.tap('Add ready-made shortcuts');
+  }),
+  recovery: defineRemoteScene(async ({ device }) => {
+    await device.page.evaluate(() => {
+      // eslint-disable-next-line no-extend-native -- makes the Music screen throw as it renders
+      Number.prototype.toLocaleString = () => {
+        throw new Error('Simulated render error');
+      };
+    });
+    await device.openTab('Music');
+  }),
   more: defineTabScene('More', { prepare: reportDisplayFaults }),
   display: defineTabScene('More', { prepare: reportDisplayFaults, taps: [/^Display/] }),
   'display-empty': defineTabScene('More', { scenario: 'empty', taps: [/^Display/] }),

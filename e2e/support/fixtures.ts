@@ -4,6 +4,7 @@ import { createDevice } from './device';
 
 export const test = baseTest.extend({
   /** Starts a fake server that closes when the test ends. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
   startServer: async ({}, provide) => {
     const servers = [];
     await provide(async (options) => {

@@ -39,7 +39,7 @@ export interface SavedServer {
   movedTo: DiscoveredServer | undefined;
 }
 
-export function isServerAtAddress(server: DiscoveredServer, address: Address): boolean {
+function isServerAtAddress(server: DiscoveredServer, address: Address): boolean {
   return server.port === address.port && [server.host, server.hostname].includes(address.host);
 }
 
@@ -68,6 +68,17 @@ export function listServers(profiles: Profile[], discoveredServers: DiscoveredSe
     (server) => !savedServers.some(({ movedTo }) => movedTo === server),
   );
   return { savedServers, newServers };
+}
+
+/** Returns the name that is advertised at the address of `target`, or else the one it had. */
+export function getAdvertisedName(
+  target: ServerTarget,
+  discoveredServers: DiscoveredServer[],
+): string | null {
+  const names = discoveredServers
+    .filter((server) => isServerAtAddress(server, target))
+    .map(({ name }) => name);
+  return names.find((name) => name === target.advertisedName) ?? names[0] ?? target.advertisedName;
 }
 
 export function createProfileTarget(profile: Profile, address: Address = profile): ServerTarget {

@@ -67,6 +67,22 @@ export function evaluateShootout(record: ShootoutRecord): ShootoutStatus {
   };
 }
 
+/** Like `evaluateShootout`, but a winner or sudden death that the server declares takes precedence. */
+export function getShownStatus(
+  record: ShootoutRecord,
+  shootout: Shootout,
+  teams: BySide<Team>,
+): ShootoutStatus {
+  const status = evaluateShootout(record);
+  const winningSide = findSide(teams, shootout.winnerTeamId) ?? status.winningSide;
+  return {
+    ...status,
+    winningSide,
+    kickingSide: winningSide ? null : status.kickingSide,
+    isSuddenDeath: shootout.suddenDeath || status.isSuddenDeath,
+  };
+}
+
 /** Returns the result with which the next kick would decide the shootout, or null. */
 export function getDecidingResult(record: ShootoutRecord): KickResult | null {
   const isDecidedBy = (result: KickResult) =>

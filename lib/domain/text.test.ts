@@ -14,7 +14,7 @@ it('counts an emoji as one character of a name', () => {
   expect(parseName('🥅'.repeat(24), 24).ok).toBe(true);
 });
 
-it.each(['', '   ', 'x'.repeat(25)])('rejects the name %j', (text) => {
+it.each(['', '   ', 'x'.repeat(25), 'Goal\0'])('rejects the name %j', (text) => {
   expect(parseName(text, 24).ok).toBe(false);
 });
 

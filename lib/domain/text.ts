@@ -34,6 +34,9 @@ function countCharacters(text: string): number {
 export function parseName(text: string, maxLength: number): ParseResult<string> {
   const name = text.normalize('NFC').replace(/\s+/g, ' ').trim();
   if (name === '') return { ok: false, message: 'This cannot be empty.' };
+  if (/[\0-\x1f\x7f]/.test(name)) {
+    return { ok: false, message: 'This has an invisible character in it. Type it again.' };
+  }
   if (countCharacters(name) > maxLength) {
     return { ok: false, message: `Use ${maxLength} characters or fewer.` };
   }

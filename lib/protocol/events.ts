@@ -36,5 +36,8 @@ export const authErrorSchema = z.object({
   minVersion: versionSchema.nullish(),
 });
 
-export const ackSchema = z.object({ ok: z.boolean(), error: z.string().nullish() });
+export const ackSchema = z.object({
+  ok: z.boolean(),
+  error: z.string().optional().catch(undefined),
+});
 export type Ack = z.infer<typeof ackSchema>;

@@ -132,7 +132,7 @@ export function createClockActions(
     /** Rapid adjustments add up, since each starts from the previous one's value. */
     async adjustClock(deltaSeconds: number) {
       const matchClock = getMatchClock();
-      if (!matchClock) return;
+      if (!matchClock) return notifier.showError('Stop the timer before you change the clock.');
       const currentMs = getCurrentValueMs(matchClock.anchor);
       const valueMs = clampToRange(currentMs + deltaSeconds * 1000, CLOCK_MS_RANGE);
       const anchor = { ...matchClock.anchor, valueMs, anchoredAt: performance.now() };

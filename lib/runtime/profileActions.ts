@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { omitKey, removeById, upsertById } from '../domain/lists';
 import { DEFAULT_MATCH_FORMAT } from '../domain/matchFormat';
-import { isServerAtAddress, type Profile, type ServerTarget } from '../domain/profiles';
+import { getAdvertisedName, type Profile, type ServerTarget } from '../domain/profiles';
 import { selectProfileId } from '../stores/sessionStore';
 import type { RuntimeCore } from './runtimeCore';
 
@@ -32,13 +32,10 @@ export function createProfileActions({ stores, services, reportStorageProblem }:
     /** Creates or updates the profile of a server that has just accepted the connection. */
     recordConnection(target: ServerTarget, version: string, token?: string | null): Profile {
       const existing = findProfile(target.profileId);
-      const discovered = stores.discovery
-        .getState()
-        .servers.find((server) => isServerAtAddress(server, target));
       const profile: Profile = {
         id: existing?.id ?? randomUUID(),
         name: existing?.name ?? target.name,
-        advertisedName: target.advertisedName ?? discovered?.name ?? null,
+        advertisedName: getAdvertisedName(target, stores.discovery.getState().servers),
         host: target.host,
         port: target.port,
         version,

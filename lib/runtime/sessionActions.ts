@@ -1,7 +1,12 @@
 import type { Connection } from '../connection/connection';
 import { isSameAddress, type Address } from '../domain/address';
 import { getLockoutEnd } from '../domain/pinLockout';
-import { createAddressTarget, type Profile, type ServerTarget } from '../domain/profiles';
+import {
+  createAddressTarget,
+  getAdvertisedName,
+  type Profile,
+  type ServerTarget,
+} from '../domain/profiles';
 import { IDLE_SESSION, selectProfileId } from '../stores/sessionStore';
 import { APP_VERSION } from './appInfo';
 import type { BroadcastReceiver } from './broadcastReceiver';
@@ -27,8 +32,22 @@ export function createSessionActions(
     receiver.reset();
   }
 
+  function confirmRenamedServer(profileName: string, advertisedName: string | null) {
+    return prompts.requestConfirmation({
+      title: 'Is this the same scoreboard?',
+      message: `“${advertisedName}” is now at the address of “${profileName}”. Connect only if it was renamed.`,
+      confirmLabel: 'It was renamed',
+      isDestructive: false,
+    });
+  }
+
   /** Connects with the stored token, or opens the PIN screen when there is none. */
   async function selectServer(target: ServerTarget) {
+    const advertisedName = getAdvertisedName(target, stores.discovery.getState().servers);
+    const isOtherServer =
+      target.advertisedName !== null && advertisedName !== target.advertisedName;
+    if (isOtherServer && !(await confirmRenamedServer(target.name, advertisedName))) return;
+
     connection.disconnect();
     session.setState({ ...IDLE_SESSION, status: 'authenticating', target });
     const token = target.profileId ? await profiles.readToken(target.profileId) : null;

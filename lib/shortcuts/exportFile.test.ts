@@ -32,6 +32,7 @@ describe('parseExportFile', () => {
     [/cut short/, FILE_TEXT.slice(0, -40)],
     [/not a Touchline/, '{"pages": []}'],
     [/not a Touchline/, 'name,score'],
+    [/valid JSON/, `// Our shortcuts\n${FILE_TEXT}`],
     [/newer version/, FILE_TEXT.replace('"version": 1', '"version": 2')],
     [/over 1 MB/, FILE_TEXT + ' '.repeat(1_000_000)],
     [/UTF-8/, Buffer.from(FILE_TEXT, 'latin1').toString()],

@@ -10,7 +10,10 @@ export const FILE_TOO_LARGE_MESSAGE = 'This file is over 1 MB, too large to be a
 const FORMAT_NAME = 'touchline-shortcuts';
 const FORMAT_VERSION = 1;
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
+const headerSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  version: z.coerce.number().min(1),
+});
 const contentSchema = z.object({
   cards: z.array(cardSchema),
   sequences: z.array(storedSequenceSchema),
@@ -63,8 +66,8 @@ export function parseExportFile(fileText: string): ParseResult<ExportContent> {
   }
 
   const json = parseJson(text);
-  if (json === undefined && text.startsWith('{')) {
-    return reject('This file is cut short or damaged. Export it again.');
+  if (json === undefined && (text.startsWith('{') || text.includes(FORMAT_NAME))) {
+    return reject('This file is cut short, or is no longer valid JSON. Export it again.');
   }
   const header = headerSchema.safeParse(json).data;
   if (!header) return reject('This is not a Touchline shortcuts file.');

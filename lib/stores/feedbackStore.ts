@@ -43,7 +43,7 @@ export interface StorageProblem {
 
 interface FeedbackState {
   toast: Toast | null;
-  /** The last one is shown. */
+  /** At most one of each kind. */
   offers: Offer[];
   /** The first one is shown. */
   prompts: Prompt[];

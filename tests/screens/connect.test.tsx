@@ -69,6 +69,18 @@ describe('Connect', () => {
     expect(services.tokens.size).toBe(0);
   });
 
+  it('asks before sending a token to another server at the saved address', async () => {
+    const app = await launchPairedApp();
+    const { services } = await restartApp(app);
+    act(() =>
+      services.discovery.setServers([
+        { name: 'Sports Hall', host: '127.0.0.1', port: app.server.port },
+      ]),
+    );
+    await tap(/^Main Stand/);
+    expect(await screen.findByText('Is this the same scoreboard?')).toBeOnTheScreen();
+  });
+
   it('follows a moved server with the same token', async () => {
     const app = await launchPairedApp();
     await app.server.close();

@@ -166,6 +166,24 @@ describe('shell', () => {
     expect(view.getPathname()).toBe('/game');
   });
 
+  it('returns from the score strip to the one Game screen, not to a copy of it', async () => {
+    await launchPairedApp();
+    await tap('Shootout');
+    await openTab('Music');
+    await tap('Show score and clock');
+    await findButton('Start clock');
+    expect(screen.getAllByLabelText('Start clock', { includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  });
+
+  it('offers Undo and "Who scored?" together', async () => {
+    await launchPairedApp({}, (server) => server.setClock({ running: true }));
+    await tap('Stop clock', HOME_PLUS);
+    await findButton('Who scored?');
+    expect(await findButton('Undo')).toBeOnTheScreen();
+  });
+
   it('returns to Connect from the reconnecting banner', async () => {
     const { server } = await launchPairedApp();
     await act(() => server.close());

@@ -101,6 +101,13 @@ describe('shootout', () => {
     expect(await screen.findByText('They must score to stay in.')).toBeOnTheScreen();
   });
 
+  it('shows a winner that the server declares early', async () => {
+    const { server } = await launchPairedApp({}, (started) => started.playShootout('10'));
+    await tap('Shootout');
+    server.updateState(({ shootout }) => (shootout.winnerTeamId = 'harbour'));
+    expect(await screen.findByText('Harbour Town win')).toBeOnTheScreen();
+  });
+
   it('swaps the first team before the first kick', async () => {
     await launchPairedApp();
     await tap('Shootout', 'Start shootout', 'Swap first team');
