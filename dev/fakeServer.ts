@@ -6,7 +6,7 @@ import type { Command, CommandType } from '../lib/protocol/commands';
 import { AUTH_ERROR_CODES, EVENTS, type Ack } from '../lib/protocol/events';
 import type { WireState } from '../lib/protocol/models';
 import { advanceBoard, applyCommand, parseCommand } from './server/applyCommand';
-import { authenticate } from './server/authentication';
+import { authenticateDevice } from './server/authentication';
 import { createBoard } from './server/board';
 import { createBoardPageHandler } from './server/boardPage';
 import { SERVER_HOST } from './server/identity';
@@ -69,7 +69,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
     timers.add(timer);
   }
 
-  function broadcast(event: string, payload: unknown) {
+  function broadcastEvent(event: string, payload: unknown) {
     if (!faults.isDroppingTraffic) io.to(AUTHENTICATED_ROOM).emit(event, payload);
   }
 
@@ -77,7 +77,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
     const now = Date.now();
     const hasChanged = advanceBoard(board, now - advancedAt);
     advancedAt = now;
-    if (hasChanged) broadcast(EVENTS.state, getState());
+    if (hasChanged) broadcastEvent(EVENTS.state, getState());
   }
 
   function getState(): WireState {
@@ -86,7 +86,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
 
   function broadcastState() {
     advanceToNow();
-    broadcast(EVENTS.state, getState());
+    broadcastEvent(EVENTS.state, getState());
   }
 
   function executeCommand(command: Command): Ack {
@@ -109,7 +109,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
 
   function handleConnection(socket: Socket) {
     if (faults.isDroppingTraffic) return;
-    const { ok, reply } = authenticate(socket.handshake.auth, version, tokenGeneration);
+    const { ok, reply } = authenticateDevice(socket.handshake.auth, version, tokenGeneration);
     socket.emit(ok ? EVENTS.authOk : EVENTS.authError, reply);
     if (!ok) return void socket.disconnect();
 
@@ -128,7 +128,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
 
   function broadcastTick() {
     advanceToNow();
-    if (board.state.clock.running) broadcast(EVENTS.tick, board.state.clock);
+    if (board.state.clock.running) broadcastEvent(EVENTS.tick, board.state.clock);
   }
 
   function reportDisplays() {
@@ -149,7 +149,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
     board,
     faults,
     io,
-    broadcast,
+    broadcastEvent,
     /** Applies a command as another device would. */
     executeCommand,
 
@@ -162,7 +162,7 @@ export async function startFakeServer(options: FakeServerOptions = {}) {
 
     revokeTokens() {
       tokenGeneration += 1;
-      broadcast(EVENTS.authError, { code: AUTH_ERROR_CODES.unauthorized });
+      broadcastEvent(EVENTS.authError, { code: AUTH_ERROR_CODES.unauthorized });
       io.disconnectSockets();
     },
 

@@ -8,11 +8,11 @@ test('1. a server on the network is listed', async ({ device, page }) => {
 });
 
 test('2. manual entry and the PIN open Game and save the profile', async ({ device, server }) => {
-  await device.open();
+  await device.openApp();
   await device.enterAddress(server.port);
   await device.enterPin();
   await expect(device.getByRole('tab', 'Game')).toHaveAttribute('aria-selected', 'true');
-  await device.open();
+  await device.openApp();
   await expect(device.getButton(/^127\.0\.0\.1,.*Last used today/)).toBeVisible();
 });
 
@@ -32,9 +32,9 @@ test('3. five wrong PINs lock the input for 30 s', async ({ device, page, server
 });
 
 test('4. a goal shows on both devices', async ({ device, secondDevice, server }) => {
-  await device.pair(server);
-  await secondDevice.pair(server);
-  await device.tap(HOME_PLUS);
+  await device.pairWithServer(server);
+  await secondDevice.pairWithServer(server);
+  await device.tapButtons(HOME_PLUS);
   for (const phone of [secondDevice, device]) {
     await expect(phone.getButton('Riverside FC score 1')).toBeVisible({ timeout: 1000 });
     await expect(phone.getButton('Harbour Town score 0')).toBeVisible();
@@ -42,48 +42,56 @@ test('4. a goal shows on both devices', async ({ device, secondDevice, server })
 });
 
 test('5. minus is disabled at 0', async ({ device, server }) => {
-  await device.pair(server);
+  await device.pairWithServer(server);
   await expect(device.getButton('Decrease Riverside FC score')).toBeDisabled();
 });
 
 test('6. a running clock is stopped and set to 10:30', async ({ device, server }) => {
-  await device.pair(server);
+  await device.pairWithServer(server);
   server.setClock({ running: true, elapsedMs: 720_000 });
-  await device.tap('Stop clock', 'Edit clock');
+  await device.tapButtons('Stop clock', 'Edit clock');
   await device.setWheel('Minutes', 10);
   await device.setWheel('Seconds', 30);
-  await device.tap('Set clock');
+  await device.tapButtons('Set clock');
   await expect(device.getClock()).toHaveText('10:30');
   expect(server.state.clock).toMatchObject({ elapsedMs: 630_000, running: false });
 });
 
 test('7. sudden death decides a level shootout', async ({ device, server }) => {
   server.playShootout('1111001111');
-  await device.pair(server);
-  await device.tap('Shootout');
+  await device.pairWithServer(server);
+  await device.tapButtons('Shootout');
   await expect(device.getText('Sudden death')).toBeVisible();
-  await device.tap('Scored');
+  await device.tapButtons('Scored');
   await device.waitPastDoubleTap();
-  await device.tap('Missed');
+  await device.tapButtons('Missed');
   await expect(device.getText('Riverside FC win')).toBeVisible();
 });
 
 test('8. a goal cannot be triggered without a player', async ({ device, server }) => {
-  await device.pair(server);
-  await device.tap('Goal');
-  await device.choose('Riverside FC');
+  await device.pairWithServer(server);
+  await device.tapButtons('Goal');
+  await device.selectRadio('Riverside FC');
   await expect(device.getButton('Trigger')).toBeDisabled();
 });
 
 test('9. a card made in the editor runs its actions in order', async ({ device, server }) => {
-  await device.pair(server);
+  await device.pairWithServer(server);
   await device.openTab('Shortcuts');
-  await device.tap('New shortcut');
-  await device.fill('Title', 'Goal!');
-  await device.tap('Add action', 'Score +1', 'Done', 'Add action', 'Animation', 'Done', 'Save');
-  await device.tap('Goal!');
-  await device.choose('9 Haddad');
-  await device.tap('Trigger');
+  await device.tapButtons('New shortcut');
+  await device.fillField('Title', 'Goal!');
+  await device.tapButtons(
+    'Add action',
+    'Score +1',
+    'Done',
+    'Add action',
+    'Animation',
+    'Done',
+    'Save',
+  );
+  await device.tapButtons('Goal!');
+  await device.selectRadio('9 Haddad');
+  await device.tapButtons('Trigger');
   await expect
     .poll(() => server.commands)
     .toEqual([
@@ -96,7 +104,7 @@ test('9. a card made in the editor runs its actions in order', async ({ device, 
 });
 
 test('10. the app reconnects without a PIN', async ({ device, server, startServer }) => {
-  await device.pair(server);
+  await device.pairWithServer(server);
   await server.close();
   await expect(device.getText('Reconnecting…')).toBeVisible();
   await expect(device.getButton(HOME_PLUS)).toBeDisabled();
@@ -106,20 +114,20 @@ test('10. the app reconnects without a PIN', async ({ device, server, startServe
 
 test('11. a display at 72 °C shows the warning chip', async ({ device, server }) => {
   server.updateState(({ displays }) => (displays[0].temperatureC = 72));
-  await device.pair(server);
+  await device.pairWithServer(server);
   await device.openTab('More');
-  await device.tap(/^Display/);
+  await device.tapButtons(/^Display/);
   await expect(device.getText('Too hot')).toBeVisible();
 });
 
 test('12. with haptics off, a goal does not vibrate', async ({ device, server }) => {
-  await device.pair(server);
+  await device.pairWithServer(server);
   await device.openTab('More');
-  await device.tap(/^Settings/);
-  await device.choose('Off');
+  await device.tapButtons(/^Settings/);
+  await device.selectRadio('Off');
   const earlierVibrations = await device.getVibrations();
   await device.openTab('Game');
-  await device.tap(HOME_PLUS);
+  await device.tapButtons(HOME_PLUS);
   await expect(device.getButton('Who scored?')).toBeVisible();
   expect(earlierVibrations).not.toEqual([]);
   expect(await device.getVibrations()).toEqual(earlierVibrations);

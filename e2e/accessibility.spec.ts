@@ -40,7 +40,7 @@ for (const [name, openScene] of Object.entries(SCENES)) {
 }
 
 test('score + and Start are at least 56 pt', async ({ device, page, server }) => {
-  await device.pair(server);
+  await device.pairWithServer(server);
   await resizeWindow(page, WINDOW_SIZES[0]);
   for (const name of ['Increase Riverside FC score', 'Start clock']) {
     const { width, height } = await device.getButton(name).boundingBox();

@@ -6,20 +6,20 @@ const getLabels = (locator) =>
 
 async function openSettings(device) {
   await device.openTab('More');
-  await device.tap(/^Settings/);
+  await device.tapButtons(/^Settings/);
 }
 
-test.beforeEach(({ device, server }) => device.pair(server));
+test.beforeEach(({ device, server }) => device.pairWithServer(server));
 
 test('a dragged tab order survives a restart, and connecting still opens Game', async ({
   device,
   page,
 }) => {
   await openSettings(device);
-  await device.drag(device.getButton('Reorder Music'), { y: -125 });
+  await device.dragElement(device.getButton('Reorder Music'), { y: -125 });
   await expect(page.getByRole('tab').first()).toHaveAccessibleName('Music');
-  await device.open();
-  await device.tap(/^Main Stand/);
+  await device.openApp();
+  await device.tapButtons(/^Main Stand/);
   await expect(device.getByRole('tab', 'Game')).toHaveAttribute('aria-selected', 'true');
   expect(await getLabels(page.getByRole('tab'))).toEqual([
     'Music',
@@ -31,9 +31,9 @@ test('a dragged tab order survives a restart, and connecting still opens Game', 
 });
 
 test('a dragged timer step runs in its new position', async ({ device, server }) => {
-  await device.tap('Timer', /^Warm-up, 3/);
-  await device.drag(device.getButton('Reorder Warm-up'), { y: 75 });
-  await device.tap('Run');
+  await device.tapButtons('Timer', /^Warm-up, 3/);
+  await device.dragElement(device.getButton('Reorder Warm-up'), { y: 75 });
+  await device.tapButtons('Run');
   await expect
     .poll(() => server.state.timer?.sequence.steps.map(({ label }) => label))
     .toEqual(['Clear the pitch', 'Warm-up', 'Teams line up']);
@@ -42,9 +42,9 @@ test('a dragged timer step runs in its new position', async ({ device, server })
 test('a card is dragged to a new position among 60', async ({ device, page }) => {
   await device.installCards(createNumberedCards(60));
   await device.openTab('Shortcuts');
-  await device.tap('Edit');
-  await device.drag(device.getButton('Edit Shortcut 1'), { x: 185, holdMs: 500 });
-  await device.tap('Done');
+  await device.tapButtons('Edit');
+  await device.dragElement(device.getButton('Edit Shortcut 1'), { x: 185, holdMs: 500 });
+  await device.tapButtons('Done');
   await expect(page.getByRole('button', { name: /^Shortcut \d/ }).first()).toHaveAccessibleName(
     'Shortcut 2',
   );
@@ -69,15 +69,15 @@ test('scrolling the grid by touch runs no card', async ({ device, page, server }
 });
 
 test('swiping a row reveals Delete', async ({ device, page }) => {
-  await device.tap('Timer');
-  await device.drag(device.getButton(/^Half-time/), { x: -120 });
+  await device.tapButtons('Timer');
+  await device.dragElement(device.getButton(/^Half-time/), { x: -120 });
   await page.getByText('Delete').first().click();
   await expect(device.getText('Delete “Half-time”?')).toBeVisible();
 });
 
 test('a volume drag ends on its last value', async ({ device, server }) => {
   await device.openTab('Music');
-  await device.drag(device.getByRole('slider', 'Volume'), { x: -180 });
+  await device.dragElement(device.getByRole('slider', 'Volume'), { x: -180 });
   await expect.poll(() => server.state.music.playback.volume).toBe(0);
 });
 
@@ -86,8 +86,8 @@ test('a double tap on Trigger reaches nothing beneath the closing sheet', async 
   page,
   server,
 }) => {
-  await device.tap('Offside');
-  await device.choose('Riverside FC');
+  await device.tapButtons('Offside');
+  await device.selectRadio('Riverside FC');
   const { x, y } = await device.getButton('Trigger').boundingBox();
   await page.mouse.click(x + 100, y + 30);
   await page.waitForTimeout(250);
@@ -97,7 +97,7 @@ test('a double tap on Trigger reaches nothing beneath the closing sheet', async 
 });
 
 test('only a long press unlocks the controls', async ({ device }) => {
-  await device.tap('Lock controls', 'Unlock controls');
+  await device.tapButtons('Lock controls', 'Unlock controls');
   await expect(device.getButton('Start clock')).toBeDisabled();
   await device.getButton('Unlock controls').click({ delay: 1100 });
   await expect(device.getButton('Start clock')).toBeEnabled();
@@ -105,17 +105,17 @@ test('only a long press unlocks the controls', async ({ device }) => {
 
 test('with haptics off, no wheel, drag, slider or switch vibrates', async ({ device }) => {
   await openSettings(device);
-  await device.choose('Off');
+  await device.selectRadio('Off');
   const earlierVibrations = await device.getVibrations();
-  await device.drag(device.getButton('Reorder Music'), { y: -60 });
-  await device.tap('Back');
+  await device.dragElement(device.getButton('Reorder Music'), { y: -60 });
+  await device.tapButtons('Back');
   await device.openTab('Music');
-  await device.drag(device.getByRole('slider', 'Volume'), { x: -100 });
+  await device.dragElement(device.getByRole('slider', 'Volume'), { x: -100 });
   await device.openTab('Game');
   await device.getByRole('switch', 'Stoppage time').click();
-  await device.tap('Edit clock');
+  await device.tapButtons('Edit clock');
   await device.setWheel('Minutes', 2);
-  await device.tap('Set clock', 'Undo');
+  await device.tapButtons('Set clock', 'Undo');
   expect(await device.getVibrations()).toEqual(earlierVibrations);
 });
 
@@ -132,11 +132,11 @@ test('an exported file imports as equal cards on another phone', async ({
   await device.installCards(SAMPLE_CARDS);
   await device.openTab('Shortcuts');
   const download = page.waitForEvent('download');
-  await device.tap('Export and import', /^Export, /);
+  await device.tapButtons('Export and import', /^Export, /);
   const chunks = await (await (await download).createReadStream()).toArray();
 
-  await secondDevice.pair(server);
+  await secondDevice.pairWithServer(server);
   await secondDevice.importFile(Buffer.concat(chunks).toString());
-  await secondDevice.tap('Add all');
+  await secondDevice.tapButtons('Add all');
   expect(await readCards(secondDevice)).toEqual(await readCards(device));
 });

@@ -8,7 +8,7 @@ async function expectUnobscured(locator) {
   await expect(locator).toBeInViewport({ ratio: 0.99 });
 }
 
-test.beforeEach(({ device, server }) => device.pair(server));
+test.beforeEach(({ device, server }) => device.pairWithServer(server));
 
 for (const size of WINDOW_SIZES) {
   test(`score and clock need no scrolling at ${size.width}×${size.height}`, async ({
@@ -25,7 +25,7 @@ for (const size of WINDOW_SIZES) {
 }
 
 test('Game fits 390×844 while media plays', async ({ device, page, server }) => {
-  server.apply('media.play', { playlistId: 'sponsors' });
+  server.applyCommand('media.play', { playlistId: 'sponsors' });
   await resizeWindow(page, PHONE);
   await expectUnobscured(device.getButton('Match'));
 });
@@ -50,16 +50,16 @@ test('a 22-kick shootout shows its last kick and its controls at 320 pt', async 
   server,
 }) => {
   await resizeWindow(page, SMALL_PHONE);
-  await device.tap('Shootout');
+  await device.tapButtons('Shootout');
   server.playShootout('1'.repeat(22));
   await expectUnobscured(device.getByRole('img', 'Harbour Town kick 11, scored'));
   await expectUnobscured(device.getButton('Undo last kick'));
 });
 
 test('a resize keeps an open sheet and its selection', async ({ device, page }) => {
-  await device.tap('Goal');
-  await device.choose('Riverside FC');
-  await device.choose('2 Lindqvist');
+  await device.tapButtons('Goal');
+  await device.selectRadio('Riverside FC');
+  await device.selectRadio('2 Lindqvist');
   await resizeWindow(page, TABLET);
   await expect(device.getByRole('radio', '2 Lindqvist')).toBeChecked();
   await expectUnobscured(device.getButton('Trigger'));
@@ -67,8 +67,8 @@ test('a resize keeps an open sheet and its selection', async ({ device, page }) 
 
 test('a resize keeps unsaved edits', async ({ device, page }) => {
   await device.openTab('Shortcuts');
-  await device.tap('New shortcut');
-  await device.fill('Title', 'Anthem');
+  await device.tapButtons('New shortcut');
+  await device.fillField('Title', 'Anthem');
   await resizeWindow(page, TABLET);
   await expect(device.getByRole('textbox', 'Title')).toHaveValue('Anthem');
 });
@@ -76,16 +76,16 @@ test('a resize keeps unsaved edits', async ({ device, page }) => {
 test('a tablet shows a playlist beside the list', async ({ device, page }) => {
   await resizeWindow(page, TABLET);
   await device.openTab('Music');
-  await device.tap(/^Goal music/);
+  await device.tapButtons(/^Goal music/);
   await expectUnobscured(device.getButton(/^Top Corner/));
   await expectUnobscured(device.getButton(/^Warm-up/));
 });
 
 test('with Reduce Motion the wheel still sets the clock', async ({ device, page, server }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await device.open();
-  await device.tap(/^Main Stand/, 'Edit clock');
+  await device.openApp();
+  await device.tapButtons(/^Main Stand/, 'Edit clock');
   await device.setWheel('Minutes', 3);
-  await device.tap('Set clock');
+  await device.tapButtons('Set clock');
   await expect.poll(() => server.state.clock.elapsedMs).toBe(180_000);
 });

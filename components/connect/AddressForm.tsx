@@ -12,7 +12,7 @@ export function AddressForm() {
   const { session, stores } = useRuntime();
   // Kept in the view store, so that going back from the PIN screen does not lose it.
   const typedAddress = useStoreValue('view', (view) => view.typedAddress);
-  const { fields, submit } = useAddressFields(typedAddress ?? EMPTY_ADDRESS, (address) => {
+  const { fields, submitAddress } = useAddressFields(typedAddress ?? EMPTY_ADDRESS, (address) => {
     Keyboard.dismiss();
     stores.view.setState({ typedAddress: address });
     void session.selectAddress(address);
@@ -20,7 +20,7 @@ export function AddressForm() {
   return (
     <Surface>
       {fields}
-      <Button title="Connect" onPress={submit} />
+      <Button title="Connect" onPress={submitAddress} />
     </Surface>
   );
 }

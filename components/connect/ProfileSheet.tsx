@@ -18,8 +18,8 @@ export function ProfileSheet({ profile }: { profile: Profile }) {
   const addressFields = useAddressFields(profile);
 
   function saveProfile() {
-    const name = nameField.validate();
-    const address = addressFields.validate();
+    const name = nameField.validateText();
+    const address = addressFields.validateAddress();
     if (name === null || address === null) return;
     session.editProfile(profile, name, address);
     close();

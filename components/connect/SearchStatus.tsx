@@ -18,7 +18,7 @@ const SEARCH_HINTS = [
 ];
 
 export function SearchStatus({ hasFailed }: { hasFailed: boolean }) {
-  const { rescan } = useRuntime();
+  const { restartScan } = useRuntime();
   const isOnLocalNetwork = useStoreValue('discovery', (discovery) => discovery.isOnLocalNetwork);
   const [isHintDue, setIsHintDue] = useState(false);
 
@@ -45,7 +45,7 @@ export function SearchStatus({ hasFailed }: { hasFailed: boolean }) {
           message={isOnLocalNetwork ? undefined : NO_WIFI_HINT}
           hints={SEARCH_HINTS}
         >
-          <Button title="Search again" variant="outlined" isSmall onPress={rescan} />
+          <Button title="Search again" variant="outlined" isSmall onPress={restartScan} />
         </Notice>
       )}
     </>

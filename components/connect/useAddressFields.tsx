@@ -16,14 +16,14 @@ export function useAddressFields(initialAddress: Address, onSubmit?: (address: A
   const error = result?.ok === false ? result : null;
 
   /** Returns the address, or shows the error and returns null. */
-  function validate(): Address | null {
+  function validateAddress(): Address | null {
     const nextResult = parseAddress(host, port);
     setResult(nextResult);
     return nextResult.ok ? nextResult.address : null;
   }
 
-  function submit() {
-    const address = validate();
+  function submitAddress() {
+    const address = validateAddress();
     if (address) onSubmit?.(address);
   }
 
@@ -40,8 +40,8 @@ export function useAddressFields(initialAddress: Address, onSubmit?: (address: A
           placeholder="IP address or name"
           value={host}
           onChangeText={createChangeHandler(setHost)}
-          onSubmitEditing={submit}
-maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          onSubmitEditing={submitAddress}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           isInvalid={error?.field === 'host'}
           inputMode="url"
           autoCapitalize="none"
@@ -52,8 +52,8 @@ maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           label="Port"
           value={port}
           onChangeText={createChangeHandler(setPort)}
-          onSubmitEditing={submit}
-maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          onSubmitEditing={submitAddress}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           isInvalid={error?.field === 'port'}
           inputMode="numeric"
           style={layoutStyles.fill}
@@ -65,8 +65,8 @@ maxFontSizeMultiplier={COMPACT_FONT_SCALE}
 
   return {
     fields,
-    validate,
-    submit,
+    validateAddress,
+    submitAddress,
     isEdited: host !== initialAddress.host || port !== initialPort,
   };
 }

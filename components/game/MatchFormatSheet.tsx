@@ -33,8 +33,8 @@ export function MatchFormatSheet({ profile }: { profile: Profile }) {
     periodCount !== format.periodCount || periodField.isEdited || extraField.isEdited;
 
   function saveFormat() {
-    const periodMinutes = periodField.validate();
-    const extraMinutes = extraField.validate();
+    const periodMinutes = periodField.validateText();
+    const extraMinutes = extraField.validateText();
     if (periodMinutes === null || extraMinutes === null) return;
     const result = matchFormatSchema.safeParse({ periodCount, periodMinutes, extraMinutes });
     if (!result.success) return setFormatError(result.error.issues[0]?.message);

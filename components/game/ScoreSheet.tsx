@@ -14,7 +14,7 @@ export function ScoreSheet({ team, initialScore }: { team: Team; initialScore: n
   const field = useParsedField(String(initialScore), (text) => parseInteger(text, SCORE_RANGE));
 
   function submitScore() {
-    const score = field.validate();
+    const score = field.validateText();
     if (score === null) return;
     void submitSheet(() =>
       submitCommand({ type: 'score.set', params: { teamId: team.id, score } }),

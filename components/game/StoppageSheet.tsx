@@ -24,7 +24,7 @@ export function StoppageSheet({ currentMinutes }: { currentMinutes: number }) {
     submitSheet(() => submitCommand({ type: 'stoppage.set', params: { enabled: true, minutes } }));
 
   function submitTypedMinutes() {
-    const minutes = field.validate();
+    const minutes = field.validateText();
     if (minutes !== null) void submitMinutes(minutes);
   }
 

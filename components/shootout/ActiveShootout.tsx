@@ -19,13 +19,20 @@ export function ActiveShootout(props: ShootoutProps) {
   const { width, height } = useWindowLayout();
   const isLandscape = width > height;
   return (
-    <ScrollBody bottomPadding={SPACE.md} contentStyle={[styles.content, !isLandscape && layoutStyles.readableColumn]}>
-<View style={isLandscape ? styles.columns : styles.rows}>
-<View style={isLandscape && layoutStyles.fill}><ShootoutBoard {...props} /></View>
-<View style={[layoutStyles.list, isLandscape ? layoutStyles.fill : layoutStyles.grow]}>
-<KickPrompt {...props} /><KickControls {...props} />
-</View></View>
-</ScrollBody>
+    <ScrollBody
+      bottomPadding={SPACE.md}
+      contentStyle={[styles.content, !isLandscape && layoutStyles.readableColumn]}
+    >
+      <View style={isLandscape ? styles.columns : styles.rows}>
+        <View style={isLandscape && layoutStyles.fill}>
+          <ShootoutBoard {...props} />
+        </View>
+        <View style={[layoutStyles.list, isLandscape ? layoutStyles.fill : layoutStyles.grow]}>
+          <KickPrompt {...props} />
+          <KickControls {...props} />
+        </View>
+      </View>
+    </ScrollBody>
   );
 }
 

@@ -47,7 +47,7 @@ export function ActionMenuSheet({ onAdd }: { onAdd: (action: Action) => void }) 
                   iconTone="accent"
                   variant="outlined"
                   isSmall
-hasLimitedScale
+                  hasLimitedScale
                   onPress={() => selectType(type)}
                   style={styles.button}
                 />

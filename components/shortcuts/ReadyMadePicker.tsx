@@ -16,7 +16,7 @@ export function ReadyMadePicker({ onSelect }: { onSelect: (card: CardContent) =>
           iconTone="accent"
           variant="outlined"
           isSmall
-hasLimitedScale
+          hasLimitedScale
           onPress={() => onSelect(card)}
           style={[layoutStyles.grow, { flexBasis: '45%' }]}
         />

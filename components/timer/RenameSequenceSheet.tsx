@@ -13,7 +13,7 @@ export function RenameSequenceSheet({ sequence }: { sequence: TimerSequence }) {
   const field = useParsedField(sequence.name, parseTimerName);
 
   function saveName() {
-    const name = field.validate();
+    const name = field.validateText();
     if (name === null) return;
     sequences.renameSequence(sequence, name);
     close();

@@ -44,7 +44,7 @@ export function StepSheet({ title, step = BLANK_STEP, onSave, onDelete }: StepSh
     DURATION_FIELDS.some(({ field }) => duration[field] !== initialDuration[field]);
 
   function saveStep() {
-    const label = labelField.validate();
+    const label = labelField.validateText();
     const result = parseStepDuration(duration.minutes, duration.seconds);
     setDurationResult(result);
     if (label === null || !result.ok) return;

@@ -47,7 +47,7 @@ export function Tappable({
   );
   const isDisabled = disabled || isBlocked;
 
-  function activate() {
+  function handlePress() {
     if (isSwiping) return;
     onPress();
     // Last, so that choosing a haptic strength plays the new one.
@@ -59,7 +59,7 @@ export function Tappable({
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => (ignoresDoubleTap ? guardDoubleTap(activate) : activate())}
+      onPress={() => (ignoresDoubleTap ? guardDoubleTap(handlePress) : handlePress())}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ParseResult } from '../../lib/domain/numbers';
 
-/** Holds a text field's state. Its error appears on `validate` and clears on the next edit. */
+/** Holds a text field's state. Its error appears on `validateText` and clears on the next edit. */
 export function useParsedField<Value>(
   initialText: string,
   parseText: (text: string) => ParseResult<Value>,
@@ -18,7 +18,7 @@ export function useParsedField<Value>(
     fieldProps: { value: text, onChangeText, error },
     isEdited: text !== initialText,
     /** Returns the parsed value, or shows the error and returns null. */
-    validate(): Value | null {
+    validateText(): Value | null {
       const result = parseText(text);
       setError(result.ok ? null : result.message);
       return result.ok ? result.value : null;

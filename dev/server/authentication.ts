@@ -11,7 +11,7 @@ type AuthOutcome =
  * A token is derived from the device id, so it stays valid across a restart. Changing
  * `tokenGeneration` revokes every token.
  */
-export function authenticate(
+export function authenticateDevice(
   handshakeAuth: unknown,
   serverVersion: string,
   tokenGeneration: number,

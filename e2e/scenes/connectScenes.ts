@@ -5,14 +5,14 @@ async function enterWrongPins(device, attemptCount) {
 }
 
 export const CONNECT_SCENES = {
-  'connect-searching': ({ device }) => device.open(),
+  'connect-searching': ({ device }) => device.openApp(),
   async 'connect-hints'({ device }) {
-    await device.open();
+    await device.openApp();
     await expect(device.getText('No scoreboard found yet')).toBeVisible({ timeout: 15_000 });
   },
-  'connect-denied': ({ device }) => device.open('denied'),
+  'connect-denied': ({ device }) => device.openApp('denied'),
   async 'connect-saved'({ device, server }) {
-    await device.pair(server);
+    await device.pairWithServer(server);
     await device.restartWith('profiles', (profile) => ({
       profiles: [
         { ...profile, host: '192.168.1.20', port: 8765 },
@@ -27,30 +27,30 @@ export const CONNECT_SCENES = {
         },
       ],
     }));
-    await device.advertise(
+    await device.advertiseServers(
       { host: '192.168.1.20', port: 8765 },
       { name: 'Training Pitch', host: '192.168.1.34', port: 8765 },
     );
   },
   async 'connect-moved-unreachable'({ device, server }) {
-    await device.pair(server);
+    await device.pairWithServer(server);
     await server.close();
-    await device.open();
-    await device.advertise({ port: server.port + 1 });
-    await device.tap(/^Main Stand/);
+    await device.openApp();
+    await device.advertiseServers({ port: server.port + 1 });
+    await device.tapButtons(/^Main Stand/);
     await expect(device.getText(/^Cannot reach/)).toBeVisible();
   },
   async 'connect-bad-data'({ device }) {
-    await device.open();
+    await device.openApp();
     await device.page.evaluate(() => localStorage.setItem('touchline.profiles', '{"vers'));
-    await device.open();
-    await device.fill('Host', '192.168.1');
-    await device.tap('Connect');
+    await device.openApp();
+    await device.fillField('Host', '192.168.1');
+    await device.tapButtons('Connect');
   },
   async 'connect-edit-profile'({ device, server }) {
-    await device.pair(server);
-    await device.open();
-    await device.tap('Edit Main Stand');
+    await device.pairWithServer(server);
+    await device.openApp();
+    await device.tapButtons('Edit Main Stand');
   },
   async 'pin-wrong'({ device, server }) {
     await device.openPinScreen(server);

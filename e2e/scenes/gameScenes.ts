@@ -4,18 +4,18 @@ import { SAMPLE_CARDS } from '../support/sampleCards';
 import { applyExtremeState, defineRemoteScene } from './remoteScene';
 
 function defineTapScene(...names) {
-  return defineRemoteScene(({ device }) => device.tap(...names));
+  return defineRemoteScene(({ device }) => device.tapButtons(...names));
 }
 
 function defineShootoutScene(kicks, prepareServer = () => {}) {
   return defineRemoteScene(async ({ device, server }) => {
     prepareServer(server);
     server.playShootout(kicks);
-    await device.tap('Shootout');
+    await device.tapButtons('Shootout');
   });
 }
 
-const runWarmUp = (server) => server.apply('timer.run', { sequence: INITIAL_SEQUENCES[1] });
+const runWarmUp = (server) => server.applyCommand('timer.run', { sequence: INITIAL_SEQUENCES[1] });
 
 export const GAME_SCENES = {
   game: defineRemoteScene(({ device }) => device.installCards(SAMPLE_CARDS)),
@@ -26,12 +26,12 @@ export const GAME_SCENES = {
   'game-locked': defineTapScene('Lock controls'),
   'game-timer-and-media': defineRemoteScene(({ server }) => {
     runWarmUp(server);
-    server.apply('media.play', { playlistId: 'highlights' });
+    server.applyCommand('media.play', { playlistId: 'highlights' });
   }),
   'game-blackout': defineRemoteScene(({ server }) =>
-    server.apply('blackout.set', { enabled: true }),
+    server.applyCommand('blackout.set', { enabled: true }),
   ),
-  'game-refused': defineRemoteScene(({ device }) => device.tap('Stop clock'), {
+  'game-refused': defineRemoteScene(({ device }) => device.tapButtons('Stop clock'), {
     faults: { refusedTypes: ['clock.stop'] },
   }),
   'game-unreadable': defineRemoteScene(({ server }) => {
@@ -41,7 +41,7 @@ export const GAME_SCENES = {
   'game-reconnecting': defineRemoteScene(({ server }) => server.close()),
   'game-moved': defineRemoteScene(async ({ device, server }) => {
     await server.close();
-    await device.advertise({ port: server.port + 1 });
+    await device.advertiseServers({ port: server.port + 1 });
   }),
   'game-restore': defineRemoteScene(async ({ device, server, startServer }) => {
     await server.close();
@@ -53,33 +53,33 @@ export const GAME_SCENES = {
   ),
   'sheet-clock': defineTapScene('Edit clock'),
   'sheet-score': defineRemoteScene(async ({ device }) => {
-    await device.tap('Riverside FC score 2');
-    await device.fill('Score', '1200');
-    await device.tap('Set score');
+    await device.tapButtons('Riverside FC score 2');
+    await device.fillField('Score', '1200');
+    await device.tapButtons('Set score');
   }),
   'sheet-stoppage': defineTapScene('Stoppage minutes, 3'),
   'sheet-match': defineTapScene('Match'),
   'sheet-match-format': defineTapScene('Match', /^Match format/),
   'sheet-goal-no-team': defineTapScene('Goal'),
   'sheet-goal': defineRemoteScene(async ({ device }) => {
-    await device.tap('Goal');
-    await device.choose('Riverside FC');
-    await device.choose('7 Takeda');
+    await device.tapButtons('Goal');
+    await device.selectRadio('Riverside FC');
+    await device.selectRadio('7 Takeda');
   }),
   'sheet-offside': defineTapScene('Offside'),
   'sheet-substitution': defineRemoteScene(
     async ({ device, server }) => {
       applyExtremeState(server, ['#FFFFFF', '#FFFFFF']);
-      await device.tap('Substitution');
-      await device.choose(/^Borussia/);
-      await device.choose('2 Lindqvist');
+      await device.tapButtons('Substitution');
+      await device.selectRadio(/^Borussia/);
+      await device.selectRadio('2 Lindqvist');
     },
     { scenario: 'large' },
   ),
   'sheet-empty-roster': defineRemoteScene(
     async ({ device }) => {
-      await device.tap('Red card');
-      await device.choose('Harbour Town');
+      await device.tapButtons('Red card');
+      await device.selectRadio('Harbour Town');
     },
     { scenario: 'empty' },
   ),
@@ -90,21 +90,21 @@ export const GAME_SCENES = {
   timer: defineTapScene('Timer'),
   'timer-running': defineRemoteScene(async ({ device, server }) => {
     runWarmUp(server);
-    server.apply('timer.skip', { stepIndex: 0 });
-    await device.tap('Timer');
+    server.applyCommand('timer.skip', { stepIndex: 0 });
+    await device.tapButtons('Timer');
   }),
   'timer-sequence': defineRemoteScene(async ({ device, server }) => {
     runWarmUp(server);
-    await device.tap('Timer', /^Warm-up, 3/);
+    await device.tapButtons('Timer', /^Warm-up, 3/);
   }),
   'timer-rename': defineTapScene('Timer', /^Warm-up, 3/, 'Rename timer'),
   'timer-empty': defineRemoteScene(async ({ device }) => {
     await device.restartWith('sequences', () => ({ sequences: [] }));
-    await device.tap(/^Main Stand/, 'Timer');
+    await device.tapButtons(/^Main Stand/, 'Timer');
   }),
   'timer-step-invalid': defineRemoteScene(async ({ device }) => {
-    await device.tap('Timer', 'New timer');
-    await device.fill('Seconds', '75');
-    await device.tap('Save');
+    await device.tapButtons('Timer', 'New timer');
+    await device.fillField('Seconds', '75');
+    await device.tapButtons('Save');
   }),
 };

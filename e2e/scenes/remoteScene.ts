@@ -10,7 +10,7 @@ export function defineRemoteScene(prepare, options) {
       stoppageEnabled: true,
       stoppageMin: 3,
     });
-    await device.pair(server);
+    await device.pairWithServer(server);
     await prepare({ device, server, startServer });
   };
 }

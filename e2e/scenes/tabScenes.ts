@@ -11,16 +11,16 @@ function defineTabScene(tab, { taps = [], prepare = () => {}, cards, scenario } 
       if (cards) await device.installCards(cards);
       await prepare(server);
       await device.openTab(tab);
-      await device.tap(...taps);
+      await device.tapButtons(...taps);
     },
     { scenario },
   );
 }
 
 const playSponsors = (server) =>
-  server.apply('media.play', { playlistId: 'sponsors', itemIndex: 1 });
+  server.applyCommand('media.play', { playlistId: 'sponsors', itemIndex: 1 });
 const playWarmUp = (server) =>
-  server.apply('music.play', { playlistId: 'warm-up', trackId: 'warm-up-2' });
+  server.applyCommand('music.play', { playlistId: 'warm-up', trackId: 'warm-up-2' });
 const corruptSections = (server) =>
   server.updateState((state) => {
     state.media.banners = Array.from({ length: 501 }, () => state.media.banners[0]);
@@ -58,11 +58,14 @@ export const TAB_SCENES = {
   music: defineTabScene('Music'),
   'music-playlist': defineTabScene('Music', { prepare: playWarmUp, taps: [/^Warm-up, 8/] }),
   'music-large': defineTabScene('Music', { scenario: 'large', taps: [/^Full library/] }),
-  'music-no-matches': defineRemoteScene(async ({ device }) => {
-    await device.openTab('Music');
-    await device.tap(/^Full library/);
-    await device.fill('Search', 'bagpipes');
-  }, { scenario: 'large' }),
+  'music-no-matches': defineRemoteScene(
+    async ({ device }) => {
+      await device.openTab('Music');
+      await device.tapButtons(/^Full library/);
+      await device.fillField('Search', 'bagpipes');
+    },
+    { scenario: 'large' },
+  ),
   'music-empty': defineTabScene('Music', { scenario: 'empty' }),
   'music-unreadable': defineTabScene('Music', { prepare: corruptSections }),
   'music-reconnecting': defineTabScene('Music', { prepare: (server) => server.close() }),
@@ -88,8 +91,12 @@ export const TAB_SCENES = {
   'editor-action': defineTabScene('Shortcuts', {
     taps: ['New shortcut', 'Add action', 'Animation'],
   }),
-  'editor-action-time': defineTabScene('Shortcuts', { taps: ['New shortcut', 'Add action', 'Set clock'] }),
-  'editor-action-number': defineTabScene('Shortcuts', { taps: ['New shortcut', 'Add action', 'Set score'] }),
+  'editor-action-time': defineTabScene('Shortcuts', {
+    taps: ['New shortcut', 'Add action', 'Set clock'],
+  }),
+  'editor-action-number': defineTabScene('Shortcuts', {
+    taps: ['New shortcut', 'Add action', 'Set score'],
+  }),
   'editor-options': defineTabScene('Shortcuts', {
     taps: ['New shortcut', 'Add action', 'Banner', /^Choose/],
   }),
@@ -107,7 +114,7 @@ export const TAB_SCENES = {
         throw new Error('Simulated full disk');
       };
     });
-    await device.tap('Add ready-made shortcuts');
+    await device.tapButtons('Add ready-made shortcuts');
   }),
   recovery: defineRemoteScene(async ({ device }) => {
     await device.page.evaluate(() => {

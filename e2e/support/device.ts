@@ -28,17 +28,17 @@ export async function createDevice(page) {
     getText,
     getClock: () => page.getByRole('timer').first(),
     getVibrations: () => page.evaluate(() => window.vibrations),
-    open: (discoveryMode = 'empty') => page.goto(`/?discovery=${discoveryMode}`),
-    choose: (name) => getByRole('radio', name).click(),
+    openApp: (discoveryMode = 'empty') => page.goto(`/?discovery=${discoveryMode}`),
+    selectRadio: (name) => getByRole('radio', name).click(),
     openTab: (name) => getByRole('tab', name).click(),
-    fill: (name, text) => getByRole('textbox', name).fill(text),
+    fillField: (name, text) => getByRole('textbox', name).fill(text),
     waitPastDoubleTap: () => page.waitForTimeout(DOUBLE_TAP_GAP_MS),
 
-    async tap(...names) {
+    async tapButtons(...names) {
       for (const name of names) await getButton(name).click();
     },
 
-    advertise: (...servers) =>
+    advertiseServers: (...servers) =>
       page.evaluate(
         (list) => window.fakeDiscovery.setServers(list),
         servers.map((server) => ({
@@ -50,27 +50,27 @@ export async function createDevice(page) {
       ),
 
     async enterAddress(port) {
-      await device.fill('Host', SERVER_HOST);
-      await device.fill('Port', String(port));
-      await device.tap('Connect');
+      await device.fillField('Host', SERVER_HOST);
+      await device.fillField('Port', String(port));
+      await device.tapButtons('Connect');
     },
 
-    enterPin: (pin = TEST_PIN) => device.tap(...pin),
+    enterPin: (pin = TEST_PIN) => device.tapButtons(...pin),
 
     async openPinScreen({ port }) {
-      await device.open();
-      await device.advertise({ port });
-      await device.tap(new RegExp(`^${SERVER_NAME}`));
+      await device.openApp();
+      await device.advertiseServers({ port });
+      await device.tapButtons(new RegExp(`^${SERVER_NAME}`));
     },
 
-    async pair(server) {
+    async pairWithServer(server) {
       await device.openPinScreen(server);
       await device.enterPin();
       await expect(getByRole('tab', 'Game')).toBeVisible();
     },
 
     /** Drags slowly enough that the release is not a fling. */
-    async drag(locator, { x = 0, y = 0, holdMs = 0 }) {
+    async dragElement(locator, { x = 0, y = 0, holdMs = 0 }) {
       await locator.hover();
       const box = await locator.boundingBox();
       const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
@@ -91,7 +91,7 @@ export async function createDevice(page) {
       await expect(async () => {
         const distance = value - Number(await wheel.getAttribute('aria-valuenow'));
         const rowCount = Math.max(-6, Math.min(6, distance));
-        if (rowCount !== 0) await device.drag(wheel, { y: -rowCount * WHEEL_ROW_HEIGHT });
+        if (rowCount !== 0) await device.dragElement(wheel, { y: -rowCount * WHEEL_ROW_HEIGHT });
         await device.waitPastDoubleTap();
         expect(await wheel.getAttribute('aria-valuenow')).toBe(String(value));
       }).toPass({ intervals: [0] });
@@ -105,14 +105,14 @@ export async function createDevice(page) {
         ([key, value]) => localStorage.setItem(key, value),
         [`touchline.${storeName}`, JSON.stringify({ version: 1, state })],
       );
-      await device.open();
+      await device.openApp();
     },
 
     async importFile(text) {
       await device.openTab('Shortcuts');
-      await device.tap('Export and import');
+      await device.tapButtons('Export and import');
       const chooser = page.waitForEvent('filechooser');
-      await device.tap(/^Import/);
+      await device.tapButtons(/^Import/);
       await (
         await chooser
       ).setFiles({
@@ -128,7 +128,7 @@ export async function createDevice(page) {
           [profile.id]: cards.map((card, index) => ({ ...card, id: `card-${index}` })),
         },
       }));
-      await device.tap(new RegExp(`^${SERVER_NAME}`));
+      await device.tapButtons(new RegExp(`^${SERVER_NAME}`));
       await expect(getByRole('tab', 'Game')).toBeVisible();
     },
   };

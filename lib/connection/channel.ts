@@ -37,20 +37,23 @@ export function openChannel(socket: Socket, listener: ChannelListener): Channel 
   let firstState: { payload: unknown } | null = null;
   let livenessMonitor: LivenessMonitor | null = null;
   const pendingCommands = new Set<(result: CommandResult) => void>();
-  const handshakeTimer = setTimeout(() => fail({ reason: 'unreachable' }), HANDSHAKE_TIMEOUT_MS);
+  const handshakeTimer = setTimeout(
+    () => failChannel({ reason: 'unreachable' }),
+    HANDSHAKE_TIMEOUT_MS,
+  );
 
-  function close() {
+  function closeChannel() {
     phase = 'closed';
     clearTimeout(handshakeTimer);
     livenessMonitor?.stop();
     socket.off();
     socket.disconnect();
-    pendingCommands.forEach((settle) => settle(TIMEOUT_RESULT));
+    pendingCommands.forEach((settleCommand) => settleCommand(TIMEOUT_RESULT));
   }
 
-  function fail(failure: ConnectionFailure) {
+  function failChannel(failure: ConnectionFailure) {
     if (phase === 'closed') return;
-    close();
+    closeChannel();
     listener.onFailure(failure);
   }
 
@@ -61,7 +64,7 @@ export function openChannel(socket: Socket, listener: ChannelListener): Channel 
     clearTimeout(handshakeTimer);
     livenessMonitor = startLivenessMonitor(
       (onAck) => socket.emit(EVENTS.command, PING_COMMAND, onAck),
-      () => fail({ reason: 'unreachable' }),
+      () => failChannel({ reason: 'unreachable' }),
     );
     listener.onReady(auth, firstState.payload);
     firstState = null;
@@ -69,9 +72,9 @@ export function openChannel(socket: Socket, listener: ChannelListener): Channel 
 
   function handleAuthOk(payload: unknown) {
     const reply = authOkSchema.safeParse(payload).data;
-    if (!reply) return fail({ reason: 'invalidReply' });
+    if (!reply) return failChannel({ reason: 'invalidReply' });
     const versionFailure = checkServerVersion(reply.serverVersion);
-    if (versionFailure) return fail(versionFailure);
+    if (versionFailure) return failChannel(versionFailure);
     auth = reply;
     completeHandshake();
   }
@@ -82,36 +85,36 @@ export function openChannel(socket: Socket, listener: ChannelListener): Channel 
     completeHandshake();
   }
 
-  function send(command: Command): Promise<CommandResult> {
+  function sendCommand(command: Command): Promise<CommandResult> {
     if (phase !== 'ready') return Promise.resolve(OFFLINE_RESULT);
     return new Promise((resolve) => {
-      const ackTimer = setTimeout(() => settle(TIMEOUT_RESULT), ACK_TIMEOUT_MS);
-      function settle(result: CommandResult) {
+      const ackTimer = setTimeout(() => settleCommand(TIMEOUT_RESULT), ACK_TIMEOUT_MS);
+      function settleCommand(result: CommandResult) {
         clearTimeout(ackTimer);
-        pendingCommands.delete(settle);
+        pendingCommands.delete(settleCommand);
         resolve(result);
       }
-      pendingCommands.add(settle);
+      pendingCommands.add(settleCommand);
       socket.emit(EVENTS.command, command, (payload: unknown) => {
         livenessMonitor?.recordInboundMessage();
-        settle(parseAck(payload));
+        settleCommand(parseAck(payload));
       });
     });
   }
 
   socket.onAny(() => livenessMonitor?.recordInboundMessage());
   socket.on(EVENTS.authOk, handleAuthOk);
-  socket.on(EVENTS.authError, (payload: unknown) => fail(parseAuthError(payload)));
+  socket.on(EVENTS.authError, (payload: unknown) => failChannel(parseAuthError(payload)));
   socket.on(EVENTS.state, handleState);
   socket.on(EVENTS.tick, (payload: unknown) => {
     if (phase === 'ready') listener.onTick(payload);
   });
   // A server that rejects the handshake in middleware puts its `auth:error` payload in `data`.
   socket.on('connect_error', (error: Error & { data?: unknown }) =>
-    fail(error.data === undefined ? { reason: 'unreachable' } : parseAuthError(error.data)),
+    failChannel(error.data === undefined ? { reason: 'unreachable' } : parseAuthError(error.data)),
   );
-  socket.on('disconnect', () => fail({ reason: 'unreachable' }));
+  socket.on('disconnect', () => failChannel({ reason: 'unreachable' }));
   socket.connect();
 
-  return { send, close };
+  return { send: sendCommand, close: closeChannel };
 }

@@ -6,7 +6,7 @@ import { authOkSchema } from './events';
 import { clockSchema } from './models';
 import { createStateParser } from './stateParser';
 
-const repeat = (value, count) => Array.from({ length: count }, () => value);
+const repeatValue = (value, count) => Array.from({ length: count }, () => value);
 
 function parseChangedState(mutate) {
   const state = createSampleState();
@@ -39,15 +39,19 @@ it.each([
   [
     'rosters',
     'overLimit',
-    (state) => (state.teams[0].players = repeat(state.teams[0].players[0], 201)),
+    (state) => (state.teams[0].players = repeatValue(state.teams[0].players[0], 201)),
   ],
-  ['displays', 'overLimit', (state) => (state.displays = repeat(state.displays[0], 51))],
-  ['banners', 'overLimit', (state) => (state.media.banners = repeat(state.media.banners[0], 501))],
+  ['displays', 'overLimit', (state) => (state.displays = repeatValue(state.displays[0], 51))],
+  [
+    'banners',
+    'overLimit',
+    (state) => (state.media.banners = repeatValue(state.media.banners[0], 501)),
+  ],
   [
     'musicPlaylists',
     'overLimit',
     (state) =>
-      (state.music.playlists = [createMusicPlaylist('all', 'All', repeat('Track', 50_001))]),
+      (state.music.playlists = [createMusicPlaylist('all', 'All', repeatValue('Track', 50_001))]),
   ],
 ])('confines a fault to %s, as %s', (section, error, mutate) => {
   expect(parseChangedState(mutate).errors).toEqual({ [section]: error });

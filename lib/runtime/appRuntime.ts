@@ -42,7 +42,10 @@ export async function createAppRuntime(services: Services) {
   const discovery = createServerDiscovery(core);
 
   startDiagnosticsUpload(core, connection);
-  const unsubscribes: Unsubscribe[] = [discovery.start(), watchAppLifecycle(core, connection)];
+  const unsubscribes: Unsubscribe[] = [
+    discovery.startDiscovery(),
+    watchAppLifecycle(core, connection),
+  ];
 
   // A question or offer concerns the board as it was; it must not be answered on a later connection.
   stores.session.subscribe(({ status }, previous) => {
@@ -64,7 +67,7 @@ export async function createAppRuntime(services: Services) {
     sendCommand: sender.sendCommand,
     submitCommand: sender.submitCommand,
     cancelRun: runner.cancelRun,
-    rescan: discovery.rescan,
+    restartScan: discovery.restartScan,
     runCard: createCardRunner(core, sender, runner, match),
     session: createSessionActions(core, connection, profiles, receiver),
     clock: createClockActions(core, sender, runner),

@@ -39,7 +39,7 @@ export function createBroadcastReceiver({ stores, scheduler, notifier, log }: Ru
     const now = performance.now();
     const delayMs = getDelayToNextSecond(anchor, now);
     if (delayMs !== null)
-      cancelSecondTimer = scheduler.schedule(() => publishClock(tracker), delayMs);
+      cancelSecondTimer = scheduler.scheduleOnce(() => publishClock(tracker), delayMs);
     const displaySeconds = toDisplaySeconds(projectClock(anchor, now), anchor.direction);
     stores.clock.setState({ tracker, displaySeconds });
   }

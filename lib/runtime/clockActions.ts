@@ -98,7 +98,7 @@ export function createClockActions(
       changeCountAtOffer = expectedChangeCount;
       notifier.showOffer({ kind: 'undo', message, undo: () => undoCommands(matchClock, commands) });
       // A command that changed nothing causes no broadcast; stop expecting one.
-      scheduler.schedule(() => {
+      scheduler.scheduleOnce(() => {
         if (changeCountAtOffer === expectedChangeCount) changeCountAtOffer = changeCount;
       }, BROADCAST_DELAY_MS);
     }

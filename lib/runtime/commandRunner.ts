@@ -86,7 +86,7 @@ export function createCommandRunner(core: RuntimeCore, sender: CommandSender) {
         throwIfAborted();
         publishProgress({ ...progress, waitEndsAt: Date.now() + seconds * 1000 });
         await new Promise<void>((resolve) => {
-          scheduler.schedule(resolve, seconds * 1000);
+          scheduler.scheduleOnce(resolve, seconds * 1000);
           signal.addEventListener('abort', () => resolve());
         });
         throwIfAborted();

@@ -23,7 +23,7 @@ export function createHaptics({ stores, scheduler }: { stores: Stores; scheduler
     playPulse,
     playRefusal() {
       playPulse();
-      scheduler.schedule(playPulse, SECOND_PULSE_DELAY_MS);
+      scheduler.scheduleOnce(playPulse, SECOND_PULSE_DELAY_MS);
     },
   };
 }

@@ -21,7 +21,7 @@ export function createNotifier(deps: { stores: Stores; scheduler: Scheduler; hap
     const durationMs =
       TOAST_BASE_DURATION_MS + toast.message.length * TOAST_DURATION_PER_CHARACTER_MS;
     cancelToastTimer?.();
-    cancelToastTimer = scheduler.schedule(dismissToast, durationMs);
+    cancelToastTimer = scheduler.scheduleOnce(dismissToast, durationMs);
     stores.feedback.setState({ toast });
   }
 
@@ -52,7 +52,7 @@ export function createNotifier(deps: { stores: Stores; scheduler: Scheduler; hap
       stores.feedback.setState(({ offers }) => ({
         offers: [...offers.filter(({ kind }) => kind !== offer.kind), offer],
       }));
-      scheduler.schedule(
+      scheduler.scheduleOnce(
         () => removeOffers((shown) => shown === offer),
         OFFER_DURATIONS_MS[offer.kind],
       );

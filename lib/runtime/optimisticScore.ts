@@ -64,7 +64,7 @@ export function createOptimisticScore({ stores, scheduler }: RuntimeCore) {
     };
 
     return ({ status }) => {
-      if (status === 'ok') scheduler.schedule(() => releaseTarget(0), BROADCAST_DELAY_MS);
+      if (status === 'ok') scheduler.scheduleOnce(() => releaseTarget(0), BROADCAST_DELAY_MS);
       // After a timeout the server may still apply the command, so its delta is not subtracted.
       else releaseTarget(status === 'timeout' ? 0 : shownScore - target);
     };

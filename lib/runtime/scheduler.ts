@@ -6,7 +6,7 @@ export function createScheduler() {
   const timers = new Set<ReturnType<typeof setTimeout>>();
   let isDisposed = false;
 
-  function schedule(callback: () => void, delayMs: number): CancelTimer {
+  function scheduleOnce(callback: () => void, delayMs: number): CancelTimer {
     const timer = setTimeout(() => {
       timers.delete(timer);
       callback();
@@ -21,14 +21,14 @@ export function createScheduler() {
   }
 
   return {
-    schedule,
+    scheduleOnce,
 
     scheduleRepeating(callback: () => void, intervalMs: number) {
       const runAndReschedule = () => {
-        schedule(runAndReschedule, intervalMs);
+        scheduleOnce(runAndReschedule, intervalMs);
         callback();
       };
-      schedule(runAndReschedule, intervalMs);
+      scheduleOnce(runAndReschedule, intervalMs);
     },
 
     /** Resolves to true once `predicate` holds for the state of `store`, or false on timeout. */
@@ -39,11 +39,11 @@ export function createScheduler() {
     ): Promise<boolean> {
       if (predicate(store.getState())) return Promise.resolve(true);
       return new Promise((resolve) => {
-        const cancelTimer = schedule(() => settle(false), timeoutMs);
+        const cancelTimer = scheduleOnce(() => settleWait(false), timeoutMs);
         const unsubscribe = store.subscribe((state) => {
-          if (predicate(state)) settle(true);
+          if (predicate(state)) settleWait(true);
         });
-        function settle(isMet: boolean) {
+        function settleWait(isMet: boolean) {
           cancelTimer();
           unsubscribe();
           resolve(isMet);

@@ -21,7 +21,7 @@ export function createServerDiscovery({ stores, services, scheduler }: RuntimeCo
     if (shouldScan) {
       stores.discovery.setState({ error: null });
       const delayMs = Math.max(0, stoppedAt + RESCAN_DELAY_MS - performance.now());
-      cancelStart = scheduler.schedule(() => discovery.start(), delayMs);
+      cancelStart = scheduler.scheduleOnce(() => discovery.start(), delayMs);
     } else {
       cancelStart?.();
       discovery.stop();
@@ -35,7 +35,7 @@ export function createServerDiscovery({ stores, services, scheduler }: RuntimeCo
     setScanning(isForeground && status !== 'connected');
   }
 
-  function rescan() {
+  function restartScan() {
     setScanning(false);
     updateScanning();
   }
@@ -59,10 +59,10 @@ export function createServerDiscovery({ stores, services, scheduler }: RuntimeCo
     const hasJoinedNetwork = isOnLocalNetwork && !stores.discovery.getState().isOnLocalNetwork;
     stores.discovery.setState({ isOnLocalNetwork });
     // Android's NSD can stop silently after a network change.
-    if (hasJoinedNetwork) rescan();
+    if (hasJoinedNetwork) restartScan();
   }
 
-  function start(): Unsubscribe {
+  function startDiscovery(): Unsubscribe {
     const networkSubscription = addNetworkStateListener(storeNetworkState);
     const unsubscribes = [
       discovery.onFound(addServer),
@@ -81,5 +81,5 @@ export function createServerDiscovery({ stores, services, scheduler }: RuntimeCo
     };
   }
 
-  return { start, rescan };
+  return { startDiscovery, restartScan };
 }

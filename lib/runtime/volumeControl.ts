@@ -28,12 +28,12 @@ export function createVolumeControl({ stores, scheduler }: RuntimeCore, sender: 
       pendingVolume = null;
       const [isSent] = await Promise.all([
         sender.submitCommand({ type: 'music.volume', params: { volume } }),
-        new Promise<void>((resolve) => scheduler.schedule(resolve, MIN_SEND_INTERVAL_MS)),
+        new Promise<void>((resolve) => scheduler.scheduleOnce(resolve, MIN_SEND_INTERVAL_MS)),
       ]);
       if (!isSent) releaseVolume();
     }
     isSending = false;
-    cancelRelease = scheduler.schedule(releaseVolume, BROADCAST_DELAY_MS);
+    cancelRelease = scheduler.scheduleOnce(releaseVolume, BROADCAST_DELAY_MS);
   }
 
   return {

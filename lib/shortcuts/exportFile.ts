@@ -27,7 +27,7 @@ const FIELD_NAMES: Record<string, string> = {
   steps: 'step',
 };
 
-function reject(message: string) {
+function rejectFile(message: string) {
   return { ok: false, message } as const;
 }
 
@@ -57,26 +57,28 @@ export function serializeExportFile({ cards, sequences }: ExportContent): string
 }
 
 export function parseExportFile(fileText: string): ParseResult<ExportContent> {
-  if (fileText.length > MAX_FILE_BYTES) return reject(FILE_TOO_LARGE_MESSAGE);
+  if (fileText.length > MAX_FILE_BYTES) return rejectFile(FILE_TOO_LARGE_MESSAGE);
   // `trim` also removes a byte order mark.
   const text = fileText.trim();
-  if (text === '') return reject('This file is empty.');
+  if (text === '') return rejectFile('This file is empty.');
   if (text.includes('\0') || text.includes('\ufffd')) {
-    return reject('This file is not UTF-8 text. If it was edited, save it again as UTF-8.');
+    return rejectFile('This file is not UTF-8 text. If it was edited, save it again as UTF-8.');
   }
 
   const json = parseJson(text);
   if (json === undefined && (text.startsWith('{') || text.includes(FORMAT_NAME))) {
-    return reject('This file is cut short, or is no longer valid JSON. Export it again.');
+    return rejectFile('This file is cut short, or is no longer valid JSON. Export it again.');
   }
   const header = headerSchema.safeParse(json).data;
-  if (!header) return reject('This is not a Touchline shortcuts file.');
+  if (!header) return rejectFile('This is not a Touchline shortcuts file.');
   if (header.version > FORMAT_VERSION) {
-    return reject('This file is from a newer version of Touchline. Update the app to import it.');
+    return rejectFile(
+      'This file is from a newer version of Touchline. Update the app to import it.',
+    );
   }
 
   const content = contentSchema.safeParse(json);
   if (content.success) return { ok: true, value: content.data };
   const location = describePath(content.error.issues[0]?.path ?? []);
-  return reject(`This file has a missing or invalid value at: ${location}.`);
+  return rejectFile(`This file has a missing or invalid value at: ${location}.`);
 }

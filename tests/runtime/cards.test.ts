@@ -1,7 +1,7 @@
 import { BLANK_CARD } from '../../lib/shortcuts/cards';
 import { READY_MADE_CARDS } from '../../lib/shortcuts/readyMadeCards';
 import { launchConnectedRuntime, restartServer } from '../support/runtime';
-import { sleep, waitUntil } from '../support/waiting';
+import { waitForDelay, waitUntil } from '../support/waiting';
 
 const HOME_GOAL = { type: 'score.inc', params: { side: 'home' } };
 const WAIT = { type: 'wait', params: { seconds: 1 } };
@@ -52,7 +52,7 @@ it('stops for good when the connection is lost', async () => {
   const { runtime, server } = await launchConnectedRuntime();
   void runtime.runCard(createCard(WAIT, HOME_GOAL));
   const restartedServer = await restartServer(server, [runtime]);
-  await sleep(1300);
+  await waitForDelay(1300);
   expect(restartedServer.commands).toEqual([]);
 });
 

@@ -1,6 +1,6 @@
 import { HALF_TIME_SEQUENCE } from '../../lib/domain/sequences';
 import { launchConnectedRuntime } from '../support/runtime';
-import { sleep, waitUntil } from '../support/waiting';
+import { waitForDelay, waitUntil } from '../support/waiting';
 
 const getUndoOffer = ({ stores }) =>
   stores.feedback.getState().offers.find(({ kind }) => kind === 'undo');
@@ -16,7 +16,7 @@ describe.each([
     const { runtime, server } = await launchWithClock({ running: true, elapsedMs: 60_000 });
     await runtime.clock.stopClock();
     const stoppedMs = server.state.clock.elapsedMs;
-    await sleep(1200);
+    await waitForDelay(1200);
     getUndoOffer(runtime).undo();
     await waitUntil(() => expect(server.state.clock.running).toBe(true));
     expect(server.state.clock.elapsedMs).toBeGreaterThan(stoppedMs + 1000);
@@ -25,7 +25,7 @@ describe.each([
   it('Undo reverses time, period and direction together', async () => {
     const { runtime, server } = await launchWithClock({ elapsedMs: 60_000 });
     await runtime.clock.correctClock({ seconds: 5, period: 3, direction: 'down' });
-    await sleep(700);
+    await waitForDelay(700);
     getUndoOffer(runtime).undo();
     await waitUntil(() =>
       expect(server.state.clock).toMatchObject({ elapsedMs: 60_000, period: 1, direction: 'up' }),
@@ -38,9 +38,9 @@ describe.each([
   ])('%s from another phone withdraws Undo', async (type, params) => {
     const { runtime, server } = await launchWithClock({ running: true });
     await runtime.clock.stopClock();
-    await sleep(250);
+    await waitForDelay(250);
     expect(getUndoOffer(runtime)).toBeDefined();
-    server.apply(type, params);
+    server.applyCommand(type, params);
     await waitUntil(() => expect(getUndoOffer(runtime)).toBeUndefined(), 3000);
   });
 

@@ -6,7 +6,7 @@ import {
   launchRuntime,
   restartServer,
 } from '../support/runtime';
-import { sleep, waitUntil } from '../support/waiting';
+import { waitForDelay, waitUntil } from '../support/waiting';
 
 it('sends each entry once while the switch is on', async () => {
   const { runtime, server } = await launchConnectedRuntime();
@@ -23,7 +23,7 @@ it('sends nothing while the switch is off', async () => {
   (await launchRuntime()).stores.settings.setState({ diagnostics: false });
   const server = await startServer();
   const restartedServer = await restartServer(server, [await connectRuntime(server)]);
-  await sleep(300);
+  await waitForDelay(300);
   expect([...server.diagnostics, ...restartedServer.diagnostics]).toEqual([]);
 });
 
@@ -32,7 +32,7 @@ it('keeps the log, silently, when the server refuses it', async () => {
     faults: { refusedTypes: ['diagnostics.send'] },
   });
   await waitUntil(() => expect(server.diagnostics).toHaveLength(1));
-  await sleep(100);
+  await waitForDelay(100);
   expect([runtime.stores.log.getState().unsentCount, runtime.getToastMessage()]).toEqual([
     1,
     undefined,

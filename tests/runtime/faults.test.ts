@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { startFakeServer } from '../../dev/fakeServer';
 import { registerCleanup, setAppState } from '../support/environment';
 import { connectRuntime } from '../support/runtime';
-import { sleep, waitUntil } from '../support/waiting';
+import { waitForDelay, waitUntil } from '../support/waiting';
 
 const COMMAND_COUNT = Number(process.env.FAULT_COMMAND_COUNT ?? 600);
 const COMMANDS_PER_FAULT = 20;
@@ -89,7 +89,7 @@ it(`three clients converge through faults, and none of ${COMMAND_COUNT} commands
       clients[step.clientIndex].sendCommand({ ...step.command, serialNumber: issuedCount }),
     );
     issuedCount += 1;
-    await sleep(step.delayMs / 5);
+    await waitForDelay(step.delayMs / 5);
     retryDisconnectedClients();
   }
   await injectFault({ fault: 'none' });

@@ -1,5 +1,5 @@
 import { connectRuntime, launchConnectedRuntime } from '../support/runtime';
-import { sleep, waitUntil } from '../support/waiting';
+import { waitForDelay, waitUntil } from '../support/waiting';
 
 const HOME_GOAL = { type: 'score.inc', params: { teamId: 'riverside' } };
 
@@ -25,7 +25,7 @@ it.each([
   const shownScores = recordShownScores(runtime);
   for (let tapCount = 0; tapCount < 3; tapCount += 1) {
     void runtime.sendCommand(HOME_GOAL);
-    await sleep(30);
+    await waitForDelay(30);
   }
   await waitForRelease(runtime);
   expect(shownScores).toEqual([0, 1, 2, 3]);
@@ -63,10 +63,10 @@ it('ends on the server’s score when two operators tap at once', async () => {
 it('stays connected through a JS thread that is blocked for 5 s', async () => {
   const { runtime } = await launchConnectedRuntime();
   const onSessionChange = jest.fn();
-  await sleep(200);
+  await waitForDelay(200);
   runtime.stores.session.subscribe(onSessionChange);
   Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 5000);
-  await sleep(600);
+  await waitForDelay(600);
   expect(onSessionChange).not.toHaveBeenCalled();
 });
 

@@ -2,34 +2,34 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { TEST_PIN } from '../../dev/server/identity';
 import {
-  fill,
+  fillField,
   findButton,
   findTab,
   launchApp,
   launchPairedApp,
   openPinScreen,
   restartApp,
-  tap,
+  tapButtons,
 } from '../support/app';
 import { advanceWallClock, createServices, startServer } from '../support/environment';
 
 async function enterWrongPins(attemptCount) {
-  for (let attempt = 0; attempt < attemptCount; attempt += 1) await tap(...'000000');
+  for (let attempt = 0; attempt < attemptCount; attempt += 1) await tapButtons(...'000000');
 }
 
 describe('Connect', () => {
   it('pairs through a pasted URL', async () => {
     const server = await startServer();
     await launchApp();
-    await fill('Host', ` HTTP://127,0,0,1:${server.port}/ `);
-    await tap('Connect', ...TEST_PIN);
+    await fillField('Host', ` HTTP://127,0,0,1:${server.port}/ `);
+    await tapButtons('Connect', ...TEST_PIN);
     expect(await findTab('Game')).toBeSelected();
   });
 
   it('names the fault in a malformed address', async () => {
     await launchApp();
-    await fill('Host', '192.168.1.300');
-    await tap('Connect');
+    await fillField('Host', '192.168.1.300');
+    await tapButtons('Connect');
     expect(screen.getByText('Each number in an IP address is 255 or less.')).toBeOnTheScreen();
   });
 
@@ -37,13 +37,13 @@ describe('Connect', () => {
     const services = createServices();
     services.discovery.setError('permissionDenied');
     await launchApp(services);
-    await tap('Open Settings');
+    await tapButtons('Open Settings');
     expect(services.openSystemSettings).toHaveBeenCalled();
   });
 
   it('connects a saved profile in one tap after a restart', async () => {
     await restartApp(await launchPairedApp());
-    await tap(/^Main Stand.*Nearby/);
+    await tapButtons(/^Main Stand.*Nearby/);
     expect(await findTab('Game')).toBeSelected();
   });
 
@@ -57,15 +57,15 @@ describe('Connect', () => {
 
   it('renames a profile', async () => {
     await restartApp(await launchPairedApp());
-    await tap('Edit Main Stand');
-    await fill('Name', '  North   End ');
-    await tap('Save');
+    await tapButtons('Edit Main Stand');
+    await fillField('Name', '  North   End ');
+    await tapButtons('Save');
     expect(await findButton(/^North End,/)).toBeOnTheScreen();
   });
 
   it('removes the token with a deleted profile', async () => {
     const { services } = await restartApp(await launchPairedApp());
-    await tap('Edit Main Stand', 'Delete scoreboard', 'Delete');
+    await tapButtons('Edit Main Stand', 'Delete scoreboard', 'Delete');
     expect(services.tokens.size).toBe(0);
   });
 
@@ -77,7 +77,7 @@ describe('Connect', () => {
         { name: 'Sports Hall', host: '127.0.0.1', port: app.server.port },
       ]),
     );
-    await tap(/^Main Stand/);
+    await tapButtons(/^Main Stand/);
     expect(await screen.findByText('Is this the same scoreboard?')).toBeOnTheScreen();
   });
 
@@ -86,8 +86,8 @@ describe('Connect', () => {
     await app.server.close();
     const { services } = await restartApp(app);
     const movedServer = await startServer();
-    act(() => services.advertise(movedServer));
-    await tap(/^Moved to/);
+    act(() => services.advertiseServer(movedServer));
+    await tapButtons(/^Moved to/);
     expect(await findTab('Game')).toBeSelected();
   });
 });
@@ -105,7 +105,7 @@ describe('PIN', () => {
     await enterWrongPins(5);
     await screen.findByText(/^Try again in/);
     await restartApp(app);
-    await tap(/^Main Stand/);
+    await tapButtons(/^Main Stand/);
     expect(await findButton('1')).toBeDisabled();
   });
 
@@ -114,13 +114,13 @@ describe('PIN', () => {
     await enterWrongPins(5);
     await screen.findByText(/^Try again in/);
     advanceWallClock(30_000);
-    await tap(...TEST_PIN);
+    await tapButtons(...TEST_PIN);
     expect(await findTab('Game')).toBeSelected();
   });
 
   it('names the minimum version to an old server', async () => {
     await openPinScreen(await startServer({ scenario: 'old-version' }));
-    await tap(...TEST_PIN);
+    await tapButtons(...TEST_PIN);
     expect(await screen.findByText('Version 1.0.0 or newer is needed.')).toBeOnTheScreen();
   });
 
@@ -136,7 +136,7 @@ describe('PIN', () => {
 
   it('cancels the pairing on Back', async () => {
     await openPinScreen(await startServer());
-    await tap('Back');
+    await tapButtons('Back');
     expect(await findButton('Connect')).toBeOnTheScreen();
   });
 });

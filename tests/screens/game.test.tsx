@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
-  choose,
-  fill,
+  selectRadio,
+  fillField,
   findButton,
   launchPairedApp,
   openTab,
   queryButton,
-  tap,
-  toggle,
+  tapButtons,
+  toggleSwitch,
   waitFixedTime,
   waitForClock,
 } from '../support/app';
@@ -18,19 +18,19 @@ const HOME_PLUS = 'Increase Riverside FC score';
 describe('score', () => {
   it('shows a tap before the server answers', async () => {
     await launchPairedApp({ faults: { ackDelayMs: 1500 } });
-    await tap(HOME_PLUS);
+    await tapButtons(HOME_PLUS);
     expect(queryButton('Riverside FC score 1')).toBeOnTheScreen();
   });
 
   it('counts five fast taps as five goals', async () => {
     const { server } = await launchPairedApp();
-    await tap(...Array(5).fill(HOME_PLUS));
+    await tapButtons(...Array(5).fill(HOME_PLUS));
     await waitFor(() => expect(server.getScores()).toEqual([5, 0]));
   });
 
   it('rolls back a refused tap and shows the server’s reason', async () => {
     await launchPairedApp({ faults: { refusedTypes: ['score.inc'] } });
-    await tap(HOME_PLUS);
+    await tapButtons(HOME_PLUS);
     await screen.findByText('The desktop program refused that command.');
     expect(queryButton('Riverside FC score 0')).toBeOnTheScreen();
   });
@@ -42,15 +42,15 @@ describe('score', () => {
 
   it('sets a typed score', async () => {
     const { server } = await launchPairedApp();
-    await tap('Harbour Town score 0');
-    await fill('Score', ' 12 ');
-    await tap('Set score');
+    await tapButtons('Harbour Town score 0');
+    await fillField('Score', ' 12 ');
+    await tapButtons('Set score');
     await waitFor(() => expect(server.getScores()).toEqual([0, 12]));
   });
 
   it('opens Goal with the team chosen from "Who scored?"', async () => {
     await launchPairedApp();
-    await tap('Increase Harbour Town score', 'Who scored?');
+    await tapButtons('Increase Harbour Town score', 'Who scored?');
     expect(screen.getByRole('radio', { name: 'Harbour Town' })).toBeChecked();
   });
 
@@ -88,26 +88,26 @@ describe('clock', () => {
 
   it('sends only what was changed in the edit sheet', async () => {
     const { server } = await launchPairedApp({}, (started) => started.setClock({ running: true }));
-    await tap('Edit clock', 'Increase period', 'Set clock');
+    await tapButtons('Edit clock', 'Increase period', 'Set clock');
     await screen.findByText('Period 2');
     expect(server.commands).toEqual([{ type: 'clock.setPeriod', params: { period: 2 } }]);
   });
 
   it('sets the wheel through its screen-reader action', async () => {
     await launchPairedApp();
-    await tap('Edit clock');
+    await tapButtons('Edit clock');
     fireEvent(screen.getByRole('slider', { name: 'Minutes' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
-    await tap('Set clock');
+    await tapButtons('Set clock');
     await waitForClock('1:00');
   });
 
   it('undoes a correction from the toast', async () => {
     await launchPairedApp({}, (server) => server.setClock({ elapsedMs: 630_000 }));
-    await tap('Edit clock', '+10 s', 'Done');
+    await tapButtons('Edit clock', '+10 s', 'Done');
     await waitForClock('10:40');
-    await tap('Undo');
+    await tapButtons('Undo');
     await waitForClock('10:30');
   });
 
@@ -115,7 +115,7 @@ describe('clock', () => {
     const { server } = await launchPairedApp({}, (started) =>
       started.setClock({ elapsedMs: 630_000 }),
     );
-    server.broadcast('tick', { elapsedMs: 'soon' });
+    server.broadcastEvent('tick', { elapsedMs: 'soon' });
     await screen.findByText(/clock update could not be read/);
     await waitForClock('10:30');
   });
@@ -124,8 +124,8 @@ describe('clock', () => {
 describe('stoppage', () => {
   it('switches on with one command from the quick pick', async () => {
     const { server } = await launchPairedApp();
-    await tap(/^Stoppage minutes/);
-    await choose('4 minutes');
+    await tapButtons(/^Stoppage minutes/);
+    await selectRadio('4 minutes');
     await findButton('Stoppage minutes, 4');
     expect(server.commands).toEqual([
       { type: 'stoppage.set', params: { enabled: true, minutes: 4 } },
@@ -134,9 +134,9 @@ describe('stoppage', () => {
 
   it('refuses more than 30 minutes beside the field', async () => {
     await launchPairedApp();
-    await tap(/^Stoppage minutes/);
-    await fill('Other minutes', '31');
-    await tap('Show stoppage time');
+    await tapButtons(/^Stoppage minutes/);
+    await fillField('Other minutes', '31');
+    await tapButtons('Show stoppage time');
     expect(screen.getByText('Enter a whole number from 0 to 30.')).toBeOnTheScreen();
   });
 });
@@ -144,33 +144,33 @@ describe('stoppage', () => {
 describe('shell', () => {
   it('asks before turning blackout on', async () => {
     const { server } = await launchPairedApp();
-    await toggle('Blackout');
+    await toggleSwitch('Blackout');
     await waitFixedTime(100);
     expect(server.commands).toEqual([]);
-    await tap('Turn on blackout');
+    await tapButtons('Turn on blackout');
     expect(await screen.findByText('Blackout on')).toBeOnTheScreen();
   });
 
   it('turns blackout off at once', async () => {
     const { server } = await launchPairedApp({}, (started) =>
-      started.apply('blackout.set', { enabled: true }),
+      started.applyCommand('blackout.set', { enabled: true }),
     );
-    await toggle('Blackout');
+    await toggleSwitch('Blackout');
     await waitFor(() => expect(server.state.blackout).toBe(false));
   });
 
   it('opens Game from the score strip', async () => {
     const { view } = await launchPairedApp();
     await openTab('Music');
-    await tap('Show score and clock');
+    await tapButtons('Show score and clock');
     expect(view.getPathname()).toBe('/game');
   });
 
   it('returns from the score strip to the one Game screen, not to a copy of it', async () => {
     await launchPairedApp();
-    await tap('Shootout');
+    await tapButtons('Shootout');
     await openTab('Music');
-    await tap('Show score and clock');
+    await tapButtons('Show score and clock');
     await findButton('Start clock');
     expect(screen.getAllByLabelText('Start clock', { includeHiddenElements: true })).toHaveLength(
       1,
@@ -179,7 +179,7 @@ describe('shell', () => {
 
   it('offers Undo and "Who scored?" together', async () => {
     await launchPairedApp({}, (server) => server.setClock({ running: true }));
-    await tap('Stop clock', HOME_PLUS);
+    await tapButtons('Stop clock', HOME_PLUS);
     await findButton('Who scored?');
     expect(await findButton('Undo')).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe('shell', () => {
   it('returns to Connect from the reconnecting banner', async () => {
     const { server } = await launchPairedApp();
     await act(() => server.close());
-    await tap('Disconnect');
+    await tapButtons('Disconnect');
     expect(await findButton('Connect')).toBeOnTheScreen();
   });
 });

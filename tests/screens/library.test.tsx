@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
-  fill,
+  fillField,
   findButton,
   findTab,
   launchPairedApp,
   openTab,
   queryButton,
-  tap,
-  toggle,
+  tapButtons,
+  toggleSwitch,
 } from '../support/app';
 import { advanceWallClock } from '../support/environment';
 
@@ -15,22 +15,22 @@ describe('Media', () => {
   it('plays the tapped item', async () => {
     await launchPairedApp();
     await openTab('Media');
-    await tap(/^Sponsors, 5 items/, /^The Ferry Inn/);
+    await tapButtons(/^Sponsors, 5 items/, /^The Ferry Inn/);
     expect(await findButton('The Ferry Inn, Image, Playing')).toBeOnTheScreen();
   });
 
   it('stops a playlist from Game', async () => {
     const { server } = await launchPairedApp({}, (started) =>
-      started.apply('media.play', { playlistId: 'sponsors' }),
+      started.applyCommand('media.play', { playlistId: 'sponsors' }),
     );
-    await tap('Stop media, Sponsors');
+    await tapButtons('Stop media, Sponsors');
     await waitFor(() => expect(server.board.mediaPlaylistId).toBeNull());
   });
 
   it('shows a banner', async () => {
     await launchPairedApp();
     await openTab('Media');
-    await toggle('Match sponsor');
+    await toggleSwitch('Match sponsor');
     expect(
       await screen.findByRole('switch', { name: 'Match sponsor', checked: true }),
     ).toBeOnTheScreen();
@@ -39,7 +39,7 @@ describe('Media', () => {
   it('returns to the list with a notice when the open playlist is deleted', async () => {
     const { server, view } = await launchPairedApp();
     await openTab('Media');
-    await tap(/^Sponsors/);
+    await tapButtons(/^Sponsors/);
     server.updateState(({ media }) => media.playlists.shift());
     await screen.findByText('That playlist was removed in the desktop program.');
     expect(view.getPathname()).toBe('/media');
@@ -49,7 +49,7 @@ describe('Media', () => {
     const { server } = await launchPairedApp({}, (started) =>
       started.updateState(({ media }) => (media.playlists[0].items[0].type = 'hologram')),
     );
-    await tap('Increase Riverside FC score');
+    await tapButtons('Increase Riverside FC score');
     await openTab('Media');
     await screen.findByText('Cannot show the playlists');
     await waitFor(() => expect(server.getScores()).toEqual([1, 0]));
@@ -60,17 +60,17 @@ describe('Music', () => {
   it('marks the current track after Next', async () => {
     await launchPairedApp();
     await openTab('Music');
-    await tap(/^Goal music/, 'Play');
+    await tapButtons(/^Goal music/, 'Play');
     await findButton('Pause');
-    await tap('Next');
+    await tapButtons('Next');
     expect(await findButton(/^Top Corner.*current track/)).toBeOnTheScreen();
   });
 
   it('finds a track among 5,000, ignoring case and accents', async () => {
     await launchPairedApp({ scenario: 'large' });
     await openTab('Music');
-    await tap(/^Full library/);
-    await fill('Search', 'ELECTRIQUE 4993');
+    await tapButtons(/^Full library/);
+    await fillField('Search', 'ELECTRIQUE 4993');
     await findButton(/^Électrique \S+ 4993/);
     expect(queryButton(/^Golden Anthem 1,/)).toBeNull();
   });
@@ -98,7 +98,7 @@ describe('Display', () => {
       server.updateState(({ displays }) => displays.splice(1)),
     );
     await openTab('More');
-    await tap(/^Display/);
+    await tapButtons(/^Display/);
     await screen.findByText('Online');
     act(() => advanceWallClock(30_000));
     expect(await screen.findByText('Offline')).toBeOnTheScreen();

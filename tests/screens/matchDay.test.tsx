@@ -9,7 +9,7 @@ import {
   launchPairedApp,
   openTab,
   queryButton,
-  tap,
+  tapButtons,
   waitFixedTime,
   waitForClock,
 } from '../support/app';
@@ -27,10 +27,10 @@ it('recovers from a silent socket without a PIN and without replaying a tap', as
   const { server } = await launchPairedApp();
   await waitFixedTime(200);
   server.faults.isDroppingTraffic = true;
-  await tap(HOME_PLUS);
+  await tapButtons(HOME_PLUS);
   await screen.findByText('Reconnecting…');
   server.faults.isDroppingTraffic = false;
-  await tap('Start clock');
+  await tapButtons('Start clock');
   await findButton('Stop clock');
   expect(server.getCommandTypes()).toEqual(['clock.start']);
 });
@@ -65,7 +65,7 @@ it('restores 2–1 and 70:12 three minutes after a crash at 67:12', async () => 
   advanceWallClock(3 * MINUTE_MS);
   const restartedServer = await startServer({ port: server.port });
   await screen.findByText(/^Restore 2–1, 70:1\d\?$/);
-  await tap('Restore');
+  await tapButtons('Restore');
   await findButton('Stop clock');
   await waitForClock(/^70:[12]\d$/);
   expect(restartedServer.getScores()).toEqual([2, 1]);
@@ -77,29 +77,29 @@ it('sends the token to a moved server only after the tap', async () => {
   const onConnection = jest.fn();
   movedServer.io.on('connection', onConnection);
   await act(() => server.close());
-  act(() => services.advertise(movedServer));
+  act(() => services.advertiseServer(movedServer));
   await findButton(/^Moved to/);
   await waitFixedTime(1500);
   expect(onConnection).not.toHaveBeenCalled();
-  await tap(/^Moved to/, HOME_PLUS);
+  await tapButtons(/^Moved to/, HOME_PLUS);
   await waitFor(() => expect(movedServer.getScores()).toEqual([1, 0]));
 });
 
 it('asks for the PIN when the token is revoked, then has the same cards', async () => {
   const { server, services } = await launchPairedApp();
   await openTab('Shortcuts');
-  await tap('Add ready-made shortcuts');
+  await tapButtons('Add ready-made shortcuts');
   server.revokeTokens();
   await screen.findByText('The scoreboard needs its PIN again.');
   expect(services.tokens.size).toBe(0);
-  await tap(...TEST_PIN);
+  await tapButtons(...TEST_PIN);
   await openTab('Shortcuts');
   expect(await findButton('Home goal')).toBeOnTheScreen();
 });
 
 it('sends nothing while locked, whatever is pressed', async () => {
   const { server } = await launchPairedApp({}, (started) => started.setScores(1, 1));
-  await tap('Lock controls');
+  await tapButtons('Lock controls');
   const controls = [
     ...screen.getAllByRole('switch'),
     ...screen.getAllByRole('button', { name: /score|clock|Unlock/ }),
@@ -124,7 +124,7 @@ it('says so when a write fails', async () => {
     key === 'touchline.shortcuts' ? Promise.reject(new Error('Disk full')) : writeItem(key, value),
   );
   registerCleanup(() => AsyncStorage.setItem.mockImplementation(writeItem));
-  await tap('Add ready-made shortcuts');
+  await tapButtons('Add ready-made shortcuts');
   expect(await screen.findByText('Shortcuts could not be saved')).toBeOnTheScreen();
 });
 
@@ -140,7 +140,7 @@ it('keeps the connection when a screen throws while rendering', async () => {
   await openTab('Music');
   await screen.findByText('This screen ran into a problem');
   spies.forEach((spy) => spy.mockRestore());
-  await tap('Try again');
+  await tapButtons('Try again');
   await findButton(/^Warm-up/);
   expect([...server.io.sockets.sockets.keys()]).toEqual(socketIds);
 });

@@ -1,19 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import {
-  choose,
-  fill,
+  selectRadio,
+  fillField,
   findButton,
   launchPairedApp,
   openTab,
   restartApp,
-  tap,
+  tapButtons,
 } from '../support/app';
 import { startServer } from '../support/environment';
 
 async function openSettings() {
   await openTab('More');
-  await tap(/^Settings/);
+  await tapButtons(/^Settings/);
 }
 
 it.each([
@@ -22,7 +22,7 @@ it.each([
 ])('vibrates at the %s strength', async (option, impactStyle) => {
   await launchPairedApp();
   await openSettings();
-  await choose(option);
+  await selectRadio(option);
   await openTab('Game');
   expect(impactAsync).toHaveBeenLastCalledWith(impactStyle);
 });
@@ -30,17 +30,17 @@ it.each([
 it('gives two pulses for a refusal, after the tap’s own', async () => {
   await launchPairedApp({ faults: { refusedTypes: ['clock.start'] } });
   impactAsync.mockClear();
-  await tap('Start clock');
+  await tapButtons('Start clock');
   await waitFor(() => expect(impactAsync).toHaveBeenCalledTimes(3));
 });
 
 it('keeps haptics off after a restart', async () => {
   const app = await launchPairedApp();
   await openSettings();
-  await choose('Off');
+  await selectRadio('Off');
   await restartApp(app);
   impactAsync.mockClear();
-  await tap(/^Main Stand/, 'Increase Riverside FC score');
+  await tapButtons(/^Main Stand/, 'Increase Riverside FC score');
   expect(impactAsync).not.toHaveBeenCalled();
 });
 
@@ -58,26 +58,26 @@ it('reconnects when the open profile’s address is edited', async () => {
   await launchPairedApp();
   const otherServer = await startServer();
   await openSettings();
-  await tap(/^Main Stand/);
-  await fill('Port', String(otherServer.port));
-  await tap('Save');
+  await tapButtons(/^Main Stand/);
+  await fillField('Port', String(otherServer.port));
+  await tapButtons('Save');
   await waitFor(() => expect(otherServer.io.engine.clientsCount).toBe(1));
 });
 
 it('asks before discarding text typed in a sheet', async () => {
   await launchPairedApp();
   await openSettings();
-  await tap(/^Main Stand/);
-  await fill('Name', 'North End');
-  await tap('Close', 'Keep editing');
+  await tapButtons(/^Main Stand/);
+  await fillField('Name', 'North End');
+  await tapButtons('Close', 'Keep editing');
   expect(await screen.findByDisplayValue('North End')).toBeOnTheScreen();
 });
 
 it('clears the log', async () => {
   await launchPairedApp();
   await openSettings();
-  await tap('Diagnostics log');
+  await tapButtons('Diagnostics log');
   await screen.findByText('connection.established');
-  await tap('Clear');
+  await tapButtons('Clear');
   expect(screen.getByText('The log is empty')).toBeOnTheScreen();
 });

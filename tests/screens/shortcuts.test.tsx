@@ -1,33 +1,33 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_PIN } from '../../dev/server/identity';
 import {
-  choose,
-  fill,
+  selectRadio,
+  fillField,
   findButton,
   launchPairedApp,
   openTab,
   queryButton,
-  tap,
+  tapButtons,
 } from '../support/app';
 
 async function launchWithReadyMadeCards(serverOptions) {
   const app = await launchPairedApp(serverOptions);
   await openTab('Shortcuts');
-  await tap('Add ready-made shortcuts');
+  await tapButtons('Add ready-made shortcuts');
   return app;
 }
 
 async function launchEditor(title) {
   const app = await launchPairedApp();
   await openTab('Shortcuts');
-  await tap('New shortcut');
-  await fill('Title', title);
+  await tapButtons('New shortcut');
+  await fillField('Title', title);
   return app;
 }
 
 async function launchWithBannerCard() {
   const app = await launchEditor('Sponsor');
-  await tap('Add action', 'Banner', /^Choose/, 'Match sponsor', 'Done', 'Save');
+  await tapButtons('Add action', 'Banner', /^Choose/, 'Match sponsor', 'Done', 'Save');
   return app;
 }
 
@@ -37,22 +37,22 @@ describe('running', () => {
     const card = await findButton('Home goal');
     fireEvent.press(card);
     fireEvent.press(card);
-    await tap('Skip animation');
+    await tapButtons('Skip animation');
     expect(server.getCommandTypes()).toEqual(['score.inc']);
   });
 
   it('adds the goal before asking for the scorer', async () => {
     const { server } = await launchWithReadyMadeCards();
-    await tap('Away goal');
+    await tapButtons('Away goal');
     await findButton('Skip animation');
     expect(server.getScores()).toEqual([0, 1]);
   });
 
   it('names what ran and what failed', async () => {
     await launchWithReadyMadeCards({ faults: { refusedTypes: ['anim.trigger'] } });
-    await tap('Home goal');
-    await choose('9 Haddad');
-    await tap('Trigger');
+    await tapButtons('Home goal');
+    await selectRadio('9 Haddad');
+    await tapButtons('Trigger');
     expect(
       await screen.findByText(
         'Home +1 done. Step 2, Goal animation, failed: The desktop program refused that command.',
@@ -62,17 +62,17 @@ describe('running', () => {
 
   it('cancels a waiting card from another tab', async () => {
     await launchEditor('Later');
-    await tap('Add action', 'Wait');
-    await fill('Seconds', '60');
-    await tap('Done', 'Save', 'Later');
+    await tapButtons('Add action', 'Wait');
+    await fillField('Seconds', '60');
+    await tapButtons('Done', 'Save', 'Later');
     await openTab('Music');
-    await tap('Cancel');
+    await tapButtons('Cancel');
     await waitFor(() => expect(screen.queryByText(/waiting/)).toBeNull());
   });
 
   it('shows the live state of a single switch', async () => {
     await launchWithBannerCard();
-    await tap('Sponsor');
+    await tapButtons('Sponsor');
     await waitFor(() => expect(queryButton('Sponsor')).toHaveAccessibilityValue({ text: 'On' }));
   });
 
@@ -93,15 +93,15 @@ describe('editor', () => {
 
   it('refuses a card without an action', async () => {
     await launchEditor('Empty');
-    await tap('Save');
+    await tapButtons('Save');
     expect(screen.getByText('Add at least one action.')).toBeOnTheScreen();
   });
 
   it('asks before leaving with unsaved changes', async () => {
     const { view } = await launchEditor('Unsaved');
-    await tap('Back');
+    await tapButtons('Back');
     expect(view.getPathname()).toBe('/shortcuts/editor');
-    await tap('Discard');
+    await tapButtons('Discard');
     await waitFor(() => expect(view.getPathname()).toBe('/shortcuts'));
   });
 
@@ -109,22 +109,22 @@ describe('editor', () => {
     const { server } = await launchEditor('Offline');
     await act(() => server.close());
     await screen.findByText('Reconnecting…');
-    await tap('Add action', 'Start clock', 'Save');
+    await tapButtons('Add action', 'Start clock', 'Save');
     expect(await findButton('Offline')).toBeDisabled();
   });
 
   it('keeps unsaved changes through a new PIN entry', async () => {
     const { server } = await launchEditor('Half done');
     server.revokeTokens();
-    await tap(...TEST_PIN);
+    await tapButtons(...TEST_PIN);
     await openTab('Shortcuts');
-    await tap('New shortcut');
+    await tapButtons('New shortcut');
     expect(screen.getByDisplayValue('Half done')).toBeOnTheScreen();
   });
 
   it('deletes a card after asking', async () => {
     await launchWithReadyMadeCards();
-    await tap('Edit', 'Edit Kick-off', 'Delete shortcut', 'Delete');
+    await tapButtons('Edit', 'Edit Kick-off', 'Delete shortcut', 'Delete');
     await findButton('Edit Half-time');
     expect(queryButton('Edit Kick-off')).toBeNull();
   });
@@ -134,7 +134,7 @@ it('refuses an oversized import file without reading it', async () => {
   const { services } = await launchWithReadyMadeCards();
   const readText = jest.fn();
   services.fileTransfer.pickFile.mockResolvedValue({ byteCount: 5_000_000, readText });
-  await tap('Export and import', /^Import/);
+  await tapButtons('Export and import', /^Import/);
   await screen.findByText(/over 1 MB/);
   expect(readText).not.toHaveBeenCalled();
 });

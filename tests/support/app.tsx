@@ -4,7 +4,7 @@ import { Dimensions, Platform } from 'react-native';
 import { TEST_PIN } from '../../dev/server/identity';
 import { AppProvider } from '../../lib/runtime/AppProvider';
 import { createServices, startServer } from './environment';
-import { sleep } from './waiting';
+import { waitForDelay } from './waiting';
 
 // expo-router's testing library installs a Reanimated mock that the bottom sheet cannot run on.
 jest.dontMock('react-native-reanimated');
@@ -19,7 +19,7 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 export const findButton = (name) => screen.findByRole('button', { name });
 export const queryButton = (name) => screen.queryByRole('button', { name });
 export const findTab = (name) => screen.findByRole(TAB_ROLE, { name });
-export const waitFixedTime = (durationMs) => act(() => sleep(durationMs));
+export const waitFixedTime = (durationMs) => act(() => waitForDelay(durationMs));
 export const waitPastDoubleTap = () => waitFixedTime(450);
 
 /** Matches the accessible name alone; `getByRole` also matches the text inside a control. */
@@ -34,15 +34,15 @@ async function pressWhenEnabled(role, name) {
   await act(async () => fireEvent.press(getControl(role, name)));
 }
 
-export async function tap(...names) {
+export async function tapButtons(...names) {
   for (const name of names) await pressWhenEnabled('button', name);
 }
 
-export const choose = (name) => pressWhenEnabled('radio', name);
-export const toggle = (name) => pressWhenEnabled('switch', name);
+export const selectRadio = (name) => pressWhenEnabled('radio', name);
+export const toggleSwitch = (name) => pressWhenEnabled('switch', name);
 export const openTab = (name) => pressWhenEnabled(TAB_ROLE, name);
 
-export async function fill(label, text) {
+export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
@@ -68,8 +68,8 @@ export async function restartApp({ services, view }) {
 
 export async function openPinScreen(server) {
   const app = await launchApp();
-  act(() => app.services.advertise(server));
-  await tap(/^Main Stand/);
+  act(() => app.services.advertiseServer(server));
+  await tapButtons(/^Main Stand/);
   return app;
 }
 
@@ -78,7 +78,7 @@ export async function launchPairedApp(serverOptions, prepareServer = () => {}) {
   const server = await startServer(serverOptions);
   prepareServer(server);
   const app = await openPinScreen(server);
-  await tap(...TEST_PIN);
+  await tapButtons(...TEST_PIN);
   await findTab('Game');
   return { ...app, server };
 }

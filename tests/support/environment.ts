@@ -48,7 +48,7 @@ export function createServices() {
   return {
     tokens,
     discovery,
-    advertise: (server) =>
+    advertiseServer: (server) =>
       discovery.setServers([
         { name: SERVER_NAME, host: SERVER_HOST, version: SERVER_VERSION, port: server.port },
       ]),

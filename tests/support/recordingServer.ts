@@ -23,7 +23,7 @@ export async function startRecordingServer(options = {}) {
     diagnostics,
     getCommandTypes: () => commands.map(({ type }) => type),
     getScores: () => state.teams.map(({ score }) => score),
-    apply: (type, params = {}) => server.executeCommand({ type, params }),
+    applyCommand: (type, params = {}) => server.executeCommand({ type, params }),
     setClock: (changes) => server.updateState(({ clock }) => Object.assign(clock, changes)),
     setScores: (...scores) =>
       server.updateState(({ teams }) =>

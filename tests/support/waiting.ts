@@ -1,4 +1,5 @@
-export const sleep = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+export const waitForDelay = (durationMs) =>
+  new Promise((resolve) => setTimeout(resolve, durationMs));
 
 /** Retries `assertion` until it stops throwing, and returns its value. */
 export async function waitUntil(assertion, timeoutMs = 10_000) {
@@ -8,7 +9,7 @@ export async function waitUntil(assertion, timeoutMs = 10_000) {
       return assertion();
     } catch (error) {
       if (performance.now() > deadline) throw error;
-      await sleep(10);
+      await waitForDelay(10);
     }
   }
 }
