@@ -2,6 +2,7 @@ const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   moduleNameMapper: {
     // Metro resolves this to its source; only there does Babel turn its callbacks into worklets.

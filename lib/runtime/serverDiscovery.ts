@@ -1,5 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import type { NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 import type { DiscoveredServer } from '../domain/profiles';
 import type { Unsubscribe } from '../services/services';
 import type { RuntimeCore } from './runtimeCore';
@@ -64,6 +65,10 @@ export function createServerDiscovery({ stores, services, scheduler }: RuntimeCo
 
   function startDiscovery(): Unsubscribe {
     const networkSubscription = addNetworkStateListener(storeNetworkState);
+    // On iOS a scan fails while the permission prompt is open, and answering it only reactivates the app.
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active' && stores.discovery.getState().error) restartScan();
+    });
     const unsubscribes = [
       discovery.onFound(addServer),
       discovery.onLost(removeServer),
@@ -76,6 +81,7 @@ export function createServerDiscovery({ stores, services, scheduler }: RuntimeCo
 
     return () => {
       networkSubscription.remove();
+      appStateSubscription.remove();
       unsubscribes.forEach((unsubscribe) => unsubscribe());
       setScanning(false);
     };

@@ -30,6 +30,7 @@ export function createSessionActions(
     connection.disconnect();
     session.setState(IDLE_SESSION);
     receiver.reset();
+    stores.view.setState({ mediaPlaylistId: null, musicPlaylistId: null });
   }
 
   function confirmRenamedServer(profileName: string, advertisedName: string | null) {

@@ -11,7 +11,7 @@ import {
   restartApp,
   tapButtons,
 } from '../support/app';
-import { advanceWallClock, createServices, startServer } from '../support/environment';
+import { advanceWallClock, createServices, setAppState, startServer } from '../support/environment';
 
 async function enterWrongPins(attemptCount) {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) await tapButtons(...'000000');
@@ -39,6 +39,16 @@ describe('Connect', () => {
     await launchApp(services);
     await tapButtons('Open Settings');
     expect(services.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('searches again once the permission prompt has been answered', async () => {
+    const services = createServices();
+    services.discovery.setError('permissionDenied');
+    await launchApp(services);
+    await findButton('Open Settings');
+    services.discovery.setError(null);
+    act(() => ['inactive', 'active'].forEach(setAppState));
+    expect(await screen.findByText('Searching the network…')).toBeOnTheScreen();
   });
 
   it('connects a saved profile in one tap after a restart', async () => {
