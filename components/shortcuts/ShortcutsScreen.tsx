@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../lib/runtime/AppProvider';
 import { CARD_LIMIT_MESSAGE } from '../../lib/runtime/cardActions';
 import { useCards } from '../../lib/runtime/hooks';
@@ -30,6 +30,8 @@ export function ShortcutsScreen() {
   const cardCount = useCards().length;
   const columnCount = Math.max(2, Math.floor(useWindowLayout().width / MIN_COLUMN_WIDTH));
   const [isEditing, setIsEditing] = useState(false);
+  // Mounting 60 draggable cards is slow, so it follows the tap's own render.
+  const showsSortableGrid = useDeferredValue(isEditing);
   if (isEditing && cardCount === 0) setIsEditing(false);
 
   function createCard() {
@@ -57,29 +59,34 @@ export function ShortcutsScreen() {
           />
         )}
       </ScreenHeader>
-      {isEditing ? (
-        <SortableCardGrid columnCount={columnCount} onEdit={openEditor} />
-      ) : (
-        <CardGrid
-          columnCount={columnCount}
-          bottomPadding={CREATE_BUTTON_CLEARANCE}
-          emptyMessage={
-            <EmptyMessage
-              icon="flash"
-              title="Create your first shortcut"
-              hint="One tap runs a whole routine. Tap + to build your own, or start with goals, kick-off and half-time."
-            >
-              <Button
-                title="Add ready-made shortcuts"
-                isSmall
-                ignoresDoubleTap
-                onPress={() => cards.addCards(READY_MADE_CARDS)}
-              />
-            </EmptyMessage>
-          }
-        />
-      )}
+      {/* Until the grids have swapped, a tap meant to edit a card would run it. */}
+      <View style={[layoutStyles.fill, isEditing !== showsSortableGrid && styles.inert]}>
+        {showsSortableGrid ? (
+          <SortableCardGrid columnCount={columnCount} onEdit={openEditor} />
+        ) : (
+          <CardGrid
+            columnCount={columnCount}
+            bottomPadding={CREATE_BUTTON_CLEARANCE}
+            emptyMessage={
+              <EmptyMessage
+                icon="flash"
+                title="Create your first shortcut"
+                hint="One tap runs a whole routine. Tap + to build your own, or start with goals, kick-off and half-time."
+              >
+                <Button
+                  title="Add ready-made shortcuts"
+                  isSmall
+                  ignoresDoubleTap
+                  onPress={() => cards.addCards(READY_MADE_CARDS)}
+                />
+              </EmptyMessage>
+            }
+          />
+        )}
+      </View>
       <CreateButton label="New shortcut" onPress={createCard} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });
