@@ -16,7 +16,7 @@ test('a dragged tab order survives a restart, and connecting still opens Game', 
   page,
 }) => {
   await openSettings(device);
-  await device.dragElement(device.getButton('Reorder Music'), { y: -125 });
+  await device.dragSortableItem(device.getButton('Reorder Music'), { y: -125 });
   await expect(page.getByRole('tab').first()).toHaveAccessibleName('Music');
   await device.openApp();
   await device.tapButtons(/^Main Stand/);
@@ -32,7 +32,7 @@ test('a dragged tab order survives a restart, and connecting still opens Game', 
 
 test('a dragged timer step runs in its new position', async ({ device, server }) => {
   await device.tapButtons('Timer', /^Warm-up, 3/);
-  await device.dragElement(device.getButton('Reorder Warm-up'), { y: 75 });
+  await device.dragSortableItem(device.getButton('Reorder Warm-up'), { y: 75 });
   await device.tapButtons('Run');
   await expect
     .poll(() => server.state.timer?.sequence.steps.map(({ label }) => label))
@@ -43,7 +43,7 @@ test('a card is dragged to a new position among 60', async ({ device, page }) =>
   await device.installCards(createNumberedCards(60));
   await device.openTab('Shortcuts');
   await device.tapButtons('Edit');
-  await device.dragElement(device.getButton('Edit Shortcut 1'), { x: 185, holdMs: 500 });
+  await device.dragSortableItem(device.getButton('Edit Shortcut 1'), { x: 185, holdMs: 500 });
   await device.tapButtons('Done');
   await expect(page.getByRole('button', { name: /^Shortcut \d/ }).first()).toHaveAccessibleName(
     'Shortcut 2',
@@ -107,7 +107,7 @@ test('with haptics off, no wheel, drag, slider or switch vibrates', async ({ dev
   await openSettings(device);
   await device.selectRadio('Off');
   const earlierVibrations = await device.getVibrations();
-  await device.dragElement(device.getButton('Reorder Music'), { y: -60 });
+  await device.dragSortableItem(device.getButton('Reorder Music'), { y: -60 });
   await device.tapButtons('Back');
   await device.openTab('Music');
   await device.dragElement(device.getByRole('slider', 'Volume'), { x: -100 });

@@ -85,6 +85,13 @@ export async function createDevice(page) {
       await page.mouse.up();
     },
 
+    /** react-native-sortables 1.10 ignores touches until it has positioned its items absolutely. */
+    async dragSortableItem(locator, options) {
+      const isPositioned = (element) => !!element.closest('[style*="position: absolute"]');
+      await expect.poll(() => locator.evaluate(isPositioned)).toBe(true);
+      await device.dragElement(locator, options);
+    },
+
     /** Drags the wheel towards `value` until it rests there. */
     async setWheel(name, value) {
       const wheel = getByRole('slider', name);
