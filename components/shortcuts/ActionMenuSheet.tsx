@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { useRuntime } from '../../lib/runtime/AppProvider';
 import {
   ACTION_GROUPS,
   actionSchema,
   createActionDraft,
-  getActionFields,
   getActionTitle,
+  hasActionFields,
   type Action,
   type ActionType,
 } from '../../lib/shortcuts/actions';
@@ -18,16 +17,14 @@ import { VirtualList } from '../ui/VirtualList';
 import { ActionSheet } from './ActionSheet';
 
 export function ActionMenuSheet({ onAdd }: { onAdd: (action: Action) => void }) {
-  const { stores } = useRuntime();
   const openSheet = useOpenSheet();
   const { close } = useSheet();
 
   function selectType(type: ActionType) {
     const draft = createActionDraft(type);
-    const context = { scoreboard: stores.scoreboard.getState(), ...stores.sequences.getState() };
     close();
-    if (getActionFields(draft, context).length === 0) onAdd(actionSchema.parse(draft));
-    else openSheet(<ActionSheet initialDraft={draft} onSave={onAdd} />);
+    if (hasActionFields(type)) openSheet(<ActionSheet initialDraft={draft} onSave={onAdd} />);
+    else onAdd(actionSchema.parse(draft));
   }
 
   return (

@@ -39,6 +39,11 @@ export function advanceClock(clock: ClockSample, durationMs: number): number {
   return clampToRange(clock.valueMs + getSign(clock.direction) * advanceMs, CLOCK_MS_RANGE);
 }
 
+/** The value at `now`, at the real rate. `projectClock` is the slightly slower one on screen. */
+export function getClockValueAt(anchor: ClockAnchor, now: number): number {
+  return advanceClock(anchor, now - anchor.anchoredAt);
+}
+
 export function projectClock(anchor: ClockAnchor, now: number): number {
   return advanceClock(anchor, (now - anchor.anchoredAt) * PROJECTION_RATE);
 }

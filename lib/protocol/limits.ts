@@ -23,6 +23,9 @@ export const MAX_DISPLAY_COUNT = 50;
 export const MAX_BANNER_COUNT = 500;
 export const MAX_LIBRARY_ENTRY_COUNT = 50_000;
 
+/** The longest expected delay between a command's ack and the `state` that it causes. */
+export const BROADCAST_DELAY_MS = 500;
+
 export function createIntegerSchema({ min, max }: Range) {
   return z.int().min(min).max(max);
 }

@@ -47,11 +47,10 @@ export async function createAppRuntime(services: Services) {
     watchAppLifecycle(core, connection),
   ];
 
-  // A question or offer concerns the board as it was; it must not be answered on a later connection.
+  // A question concerns the board as it was; it must not be answered on a later connection.
   stores.session.subscribe(({ status }, previous) => {
     if (previous.status !== 'connected' || status === 'connected') return;
     prompts.cancelAll();
-    notifier.withdrawOffer('scorer');
   });
 
   return {

@@ -1,11 +1,10 @@
-import { advanceClock, type ClockAnchor } from '../domain/clock';
+import { getClockValueAt, type ClockAnchor } from '../domain/clock';
 import { clampToRange } from '../domain/numbers';
 import { createClockSetCommand, type Command } from '../protocol/commands';
-import { CLOCK_MS_RANGE } from '../protocol/limits';
+import { BROADCAST_DELAY_MS, CLOCK_MS_RANGE } from '../protocol/limits';
 import type { Direction } from '../protocol/models';
 import { createCommandStep, type CommandRunner, type Step } from './commandRunner';
 import type { CommandSender } from './commandSender';
-import { BROADCAST_DELAY_MS } from './optimisticScore';
 import type { RuntimeCore } from './runtimeCore';
 
 export interface ClockCorrection {
@@ -17,10 +16,6 @@ export interface ClockCorrection {
 interface MatchClock {
   anchor: ClockAnchor;
   period: number;
-}
-
-function getCurrentValueMs(anchor: ClockAnchor): number {
-  return advanceClock(anchor, performance.now() - anchor.anchoredAt);
 }
 
 /** Clock changes that offer Undo. */
@@ -47,9 +42,6 @@ export function createClockActions(
   stores.scoreboard.subscribe(({ clock, timer }, previous) => {
     if (clock?.period !== previous.clock?.period || timer !== previous.timer) recordChange();
   });
-  stores.session.subscribe(({ status }) => {
-    if (status !== 'connected') notifier.withdrawOffer('undo');
-  });
 
   function getMatchClock(): MatchClock | null {
     const { clock, timer } = stores.scoreboard.getState();
@@ -72,7 +64,7 @@ export function createClockActions(
           await sendCommand({ type: 'clock.setPeriod', params: { period } });
         }
         if (commands.every(({ type }) => type === 'clock.setPeriod')) return;
-        await sendCommand(createClockSetCommand(getCurrentValueMs(anchor)));
+        await sendCommand(createClockSetCommand(getClockValueAt(anchor, performance.now())));
         // The clock also stops by itself when a correction takes it to its end.
         const isStopped = wasSent('clock.stop') || !stores.scoreboard.getState().clock?.running;
         if (anchor.running && isStopped) await sendCommand({ type: 'clock.start', params: {} });
@@ -133,7 +125,7 @@ export function createClockActions(
     async adjustClock(deltaSeconds: number) {
       const matchClock = getMatchClock();
       if (!matchClock) return notifier.showError('Stop the timer before you change the clock.');
-      const currentMs = getCurrentValueMs(matchClock.anchor);
+      const currentMs = getClockValueAt(matchClock.anchor, performance.now());
       const valueMs = clampToRange(currentMs + deltaSeconds * 1000, CLOCK_MS_RANGE);
       const anchor = { ...matchClock.anchor, valueMs, anchoredAt: performance.now() };
       const command = createClockSetCommand(valueMs);

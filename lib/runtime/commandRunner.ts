@@ -25,6 +25,10 @@ export type CommandRunner = ReturnType<typeof createCommandRunner>;
 
 const CONNECTION_LOST_MESSAGE = 'The connection was lost.';
 
+function throwIfAborted(signal: AbortSignal) {
+  if (signal.aborted) throw new StepError(CONNECTION_LOST_MESSAGE);
+}
+
 export function createCommandStep(label: string, ...commands: Command[]): Step {
   return {
     label,
@@ -71,25 +75,21 @@ export function createCommandRunner(core: RuntimeCore, sender: CommandSender) {
   }
 
   function createStepContext(progress: RunProgress, signal: AbortSignal): StepContext {
-    function throwIfAborted() {
-      if (signal.aborted) throw new StepError(CONNECTION_LOST_MESSAGE);
-    }
-
     return {
       signal,
       async sendCommand(command) {
-        throwIfAborted();
+        throwIfAborted(signal);
         const result = await sender.sendCommand(command);
         if (result.status !== 'ok') throw new StepError(result.message);
       },
       async waitSeconds(seconds) {
-        throwIfAborted();
+        throwIfAborted(signal);
         publishProgress({ ...progress, waitEndsAt: Date.now() + seconds * 1000 });
         await new Promise<void>((resolve) => {
           scheduler.scheduleOnce(resolve, seconds * 1000);
           signal.addEventListener('abort', () => resolve());
         });
-        throwIfAborted();
+        throwIfAborted(signal);
       },
       cancelRun() {
         cancelRun(progress.id);
@@ -107,7 +107,7 @@ export function createCommandRunner(core: RuntimeCore, sender: CommandSender) {
     let stepIndex = 0;
     try {
       for (const step of steps) {
-        if (run.controller.signal.aborted) throw new StepError(CONNECTION_LOST_MESSAGE);
+        throwIfAborted(run.controller.signal);
         const progress = { id, title, stepIndex, stepCount: steps.length, waitEndsAt: null };
         publishProgress(progress);
         await step.run(createStepContext(progress, run.controller.signal));

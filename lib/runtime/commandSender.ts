@@ -1,7 +1,8 @@
 import type { Connection } from '../connection/connection';
 import { OFFLINE_RESULT, type CommandResult } from '../connection/results';
 import type { Command } from '../protocol/commands';
-import { BROADCAST_DELAY_MS, createOptimisticScore, isScoreCommand } from './optimisticScore';
+import { BROADCAST_DELAY_MS } from '../protocol/limits';
+import { createOptimisticScore, isScoreCommand } from './optimisticScore';
 import { getCommandConfirmation } from './prompts';
 import type { RuntimeCore } from './runtimeCore';
 

@@ -36,6 +36,11 @@ export function createNotifier(deps: { stores: Stores; scheduler: Scheduler; hap
     stores.feedback.setState({ offers: offers.filter((offer) => !predicate(offer)) });
   }
 
+  // An offer concerns the board as it was, and must not be accepted on a later connection.
+  stores.session.subscribe(({ status }) => {
+    if (status !== 'connected') removeOffers(() => true);
+  });
+
   return {
     showError,
     showInfo: (message: string) => showToast({ kind: 'info', message }),

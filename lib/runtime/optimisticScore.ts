@@ -2,12 +2,9 @@ import type { CommandResult } from '../connection/results';
 import { clampToRange } from '../domain/numbers';
 import { findSide } from '../domain/scoreboard';
 import type { Command } from '../protocol/commands';
-import { SCORE_RANGE } from '../protocol/limits';
+import { BROADCAST_DELAY_MS, SCORE_RANGE } from '../protocol/limits';
 import { SIDES, type BySide } from '../protocol/models';
 import type { RuntimeCore } from './runtimeCore';
-
-/** The longest expected delay between a command's ack and the `state` that it causes. */
-export const BROADCAST_DELAY_MS = 500;
 
 type ScoreCommand = Command<'score.inc' | 'score.dec' | 'score.set'>;
 
@@ -27,10 +24,10 @@ function getTargetScore(command: ScoreCommand, shownScore: number): number {
  * the ack flickers when it follows.
  */
 export function createOptimisticScore({ stores, scheduler }: RuntimeCore) {
-  const retainers: BySide<Set<ScoreCommand>> = { home: new Set(), away: new Set() };
+  const pendingCommands: BySide<Set<ScoreCommand>> = { home: new Set(), away: new Set() };
 
   function clearTargets() {
-    SIDES.forEach((side) => retainers[side].clear());
+    SIDES.forEach((side) => pendingCommands[side].clear());
     stores.optimistic.setState({ home: null, away: null });
   }
 
@@ -51,13 +48,13 @@ export function createOptimisticScore({ stores, scheduler }: RuntimeCore) {
     const command = { ...scoreCommand };
     const shownScore = stores.optimistic.getState()[side] ?? scores[side];
     const target = getTargetScore(command, shownScore);
-    retainers[side].add(command);
+    pendingCommands[side].add(command);
     stores.optimistic.setState({ [side]: target });
 
     const releaseTarget = (correction: number) => {
       const currentTarget = stores.optimistic.getState()[side];
-      if (!retainers[side].delete(command) || currentTarget === null) return;
-      const isRetained = retainers[side].size > 0;
+      if (!pendingCommands[side].delete(command) || currentTarget === null) return;
+      const isRetained = pendingCommands[side].size > 0;
       stores.optimistic.setState({
         [side]: isRetained ? clampToRange(currentTarget + correction, SCORE_RANGE) : null,
       });

@@ -1,4 +1,4 @@
-import { advanceClock } from '../domain/clock';
+import { getClockValueAt } from '../domain/clock';
 import { createRestoreOffer, isRestoreOfferValid, type RestoreOffer } from '../domain/restoreOffer';
 import { createSnapshot, SNAPSHOT_INTERVAL_MS } from '../domain/snapshot';
 import { selectProfileId } from '../stores/sessionStore';
@@ -31,7 +31,7 @@ export function createSnapshotRecorder({ stores, scheduler }: RuntimeCore) {
     if (stores.session.getState().status !== 'connected' || !tracker) return;
 
     const saved = getSavedMatch();
-    const valueMs = advanceClock(tracker.anchor, performance.now() - tracker.anchor.anchoredAt);
+    const valueMs = getClockValueAt(tracker.anchor, performance.now());
     const scoreboard = stores.scoreboard.getState();
     const snapshot = createSnapshot(scoreboard, valueMs, saved?.snapshot, Date.now());
     if (!snapshot) return;

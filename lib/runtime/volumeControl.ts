@@ -1,5 +1,5 @@
+import { BROADCAST_DELAY_MS } from '../protocol/limits';
 import type { CommandSender } from './commandSender';
-import { BROADCAST_DELAY_MS } from './optimisticScore';
 import type { RuntimeCore } from './runtimeCore';
 import type { CancelTimer } from './scheduler';
 

@@ -66,6 +66,10 @@ export function getActionTitle(type: ActionType): string {
   return DEFINITIONS[type].title;
 }
 
+export function hasActionFields(type: ActionType): boolean {
+  return DEFINITIONS[type].getFields !== undefined;
+}
+
 export function createActionDraft(type: ActionType): ActionDraft {
   return { type, params: { ...DEFINITIONS[type].defaults } };
 }
